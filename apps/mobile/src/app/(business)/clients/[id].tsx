@@ -1,0 +1,4 @@
+import { ClientScreen } from "../../../features/clients/client-screen";
+import { requireOwner } from "../../../features/shell/require-owner";
+
+export default requireOwner(ClientScreen);

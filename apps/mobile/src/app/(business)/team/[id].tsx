@@ -1,0 +1,4 @@
+import { requireOwner } from "../../../features/shell/require-owner";
+import { MemberScreen } from "../../../features/team/member-screen";
+
+export default requireOwner(MemberScreen);

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { ConfirmSheet } from "../../ui/confirm-sheet";
+
+export function DiscardSheet({
+  onDiscard,
+  onClose,
+}: {
+  onDiscard: () => void;
+  onClose: () => void;
+}): ReactNode {
+  return (
+    <ConfirmSheet
+      title="Discard changes?"
+      message="What you entered here hasn't been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={onDiscard}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+/** Returns the item at `index` of the endlessly repeated `items`. It varies the demo without randomness. */
+export function getCyclicItem<Item>(
+  items: readonly Item[],
+  index: number,
+): Item {
+  const item = items[index % items.length];
+  if (item === undefined)
+    throw new RangeError(`No item at index ${index} of ${items.length} items`);
+
+  return item;
+}

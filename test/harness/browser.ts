@@ -1,0 +1,103 @@
+import { test as base, expect } from "@playwright/test";
+import { once } from "node:events";
+import { createServer } from "node:http";
+import serveDirectory from "sirv";
+import { WEB_APP_DIRECTORY } from "../../dev/export-web-app";
+import { TestSystem } from "./test-system";
+
+export { expect };
+
+/** Chromium itself logs each 4xx response and each dropped connection, which many tests provoke. */
+const NETWORK_LOG_PATTERN =
+  /^Failed to load resource: (net::|.* status of 4\d\d)|^WebSocket connection to .* failed/;
+
+function buildStorageState(appUrl, apiUrl, account) {
+  const localStorage = [{ name: "doorstep.apiUrl", value: apiUrl }];
+  if (account) {
+    const state = {
+      session: { token: account.token, userId: account.id },
+      expiredUserId: null,
+    };
+    localStorage.push({
+      name: "doorstep.session",
+      value: JSON.stringify({ state, version: 0 }),
+    });
+  }
+
+  return { cookies: [], origins: [{ origin: appUrl, localStorage }] };
+}
+
+export const test = base.extend({
+  appUrl: [
+    async ({}, provide) => {
+      const server = createServer(
+        serveDirectory(WEB_APP_DIRECTORY, { single: true }),
+      ).listen(0, "127.0.0.1");
+      await once(server, "listening");
+      await provide(`http://127.0.0.1:${server.address().port}`);
+      server.close();
+    },
+    { scope: "worker" },
+  ],
+
+  workerSystem: [
+    async ({ appUrl }, provide) => {
+      const system = new TestSystem();
+      await system.start({ corsOrigins: [appUrl] });
+      await provide(system);
+      await system.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  async system({ workerSystem }, provide) {
+    await provide(workerSystem);
+    await workerSystem.reset();
+  },
+
+  /**
+   * `openApp(account, path, contextOptions)` opens the app on a device of its own and returns the page.
+   * With a null `account` it starts signed out. Any console error fails the test.
+   */
+  async openApp({ browser, appUrl, system }, provide) {
+    const contexts = [];
+    const consoleErrors = [];
+
+    await provide(async (account, path = "/", contextOptions = {}) => {
+      const context = await browser.newContext({
+        baseURL: appUrl,
+        storageState: buildStorageState(appUrl, system.url, account),
+        ...contextOptions,
+      });
+      contexts.push(context);
+      context.on("weberror", (webError) =>
+        consoleErrors.push(webError.error().stack),
+      );
+      context.on("console", (message) => {
+        if (
+          message.type() === "error" &&
+          !NETWORK_LOG_PATTERN.test(message.text())
+        )
+          consoleErrors.push(message.text());
+      });
+
+      const page = await context.newPage();
+      await page.goto(path);
+
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(consoleErrors).toEqual([]);
+  },
+});
+
+/** A string `name` must match exactly. */
+export function getButton(page, name) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+/** Screens beneath the current one stay in the document, so hidden text is excluded. */
+export function getText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}

@@ -1,0 +1,16 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["{apps,packages,dev,test}/**/*.test.ts"],
+    exclude: ["**/node_modules/**", "test/native/**"],
+    setupFiles: ["test/harness/seed-property-tests.ts"],
+    // Each file has its own server and database, so workers can share loaded modules.
+    isolate: false,
+    // Enough to keep two cores busy, and few enough for PostgreSQL's default of 100 connections.
+    maxWorkers: 3,
+    restoreMocks: true,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});

@@ -3,15 +3,11 @@ import { ApiError } from "@doorstep/contract/api-error";
 import type { Actor } from "@doorstep/domain/permissions";
 import { addMilliseconds, DAY_MS } from "@doorstep/domain/time";
 import type { Context } from "../../platform/context";
-import type { Database } from "../../platform/database/connection";
-import {
-  precompileQuery,
-  type BindParameter,
-} from "../../platform/database/precompile-query";
 import {
   runTransaction,
   type Transaction,
 } from "../../platform/database/transaction";
+import { findActiveSession } from "./find-active-session";
 import { readSessionId, signSessionToken } from "./session-tokens";
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -33,24 +29,6 @@ export async function createSession(
   };
 }
 
-/** Selects the sessions of accounts that are not disabled. `role` is null for a client. */
-export function selectActiveSessions(db: Database) {
-  return db
-    .selectFrom("sessions")
-    .leftJoin("users", "users.id", "sessions.accountId")
-    .leftJoin("clients", "clients.id", "sessions.accountId")
-    .select(["users.role", "users.businessId"])
-    .where("users.disabledAt", "is", null)
-    .where("clients.disabledAt", "is", null);
-}
-
-const selectSessionAccount = precompileQuery(
-  (db, bindParameter: BindParameter<{ sessionId: string }>) =>
-    selectActiveSessions(db)
-      .select("sessions.accountId as id")
-      .where("sessions.id", "=", bindParameter("sessionId")),
-);
-
 /** Checks the signature of `token` and that its session still exists, so that revocation is immediate. */
 export async function authenticateToken(
   { db, ports, settings }: Context,
@@ -61,16 +39,10 @@ export async function authenticateToken(
     token,
     ports.clock.getNow(),
   );
-  if (!sessionId) throw new ApiError("unauthenticated");
+  const session = sessionId && (await findActiveSession(db, sessionId));
+  if (!session) throw new ApiError("unauthenticated");
 
-  const [account] = await selectSessionAccount(db, { sessionId });
-  if (!account) throw new ApiError("unauthenticated");
-
-  const { id, role, businessId } = account;
-
-  return role
-    ? { kind: "user", id, sessionId, role, businessId }
-    : { kind: "client", id, sessionId };
+  return session.actor;
 }
 
 export function signOut(context: Context, actor: Actor): Promise<void> {

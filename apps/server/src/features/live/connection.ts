@@ -1,22 +1,17 @@
 import { ApiError } from "@doorstep/contract/api-error";
 import type { ServerFrame } from "@doorstep/contract/live";
-import type { Actor } from "@doorstep/domain/permissions";
 import { WebSocket } from "ws";
+import type { ActiveSession } from "../accounts/find-active-session";
 
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 /** A device that reads more slowly than this backlog allows is disconnected, and refetches when it returns. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
-export interface LiveSession {
-  actor: Actor;
-  expiresAtMs: number;
-}
-
 /** One device's socket. Its fields are all that the server retains for an idle device. */
 export class Connection {
   /** Null until the socket has authenticated. */
-  session: LiveSession | null = null;
+  session: ActiveSession | null = null;
   /** The heartbeat intervals that have begun since the device last sent anything. */
   idleIntervalCount = 0;
   pendingFrameCount = 0;

@@ -7,6 +7,7 @@ import { sql, type RawBuilder } from "kysely";
 import { z } from "zod";
 import type { Database } from "../../platform/database/connection";
 import { fetchPage } from "../../platform/database/pagination";
+import { UNPREPARED } from "../../platform/database/preparing-pool";
 import { selectContactViews } from "./contact-view";
 
 const sortKeySchema = z.tuple([
@@ -17,8 +18,8 @@ const sortKeySchema = z.tuple([
 const PHONE_NUMBER_PART = /^[+(]*\d[\d().-]*$/;
 
 function containsText(text: string): RawBuilder<boolean> {
-  // Wildcards are escaped after folding, which turns "％" into "%". The subquery folds once and not per row.
-  return sql`search_text like (select '%' || regexp_replace(fold_text(${text}), '([%_!])', '!\\1', 'g') || '%') escape '!'`;
+  // Wildcards are escaped after folding, which turns "％" into "%".
+  return sql`search_text like ('%' || regexp_replace(fold_text(${text}), '([%_!])', '!\\1', 'g') || '%') escape '!'`;
 }
 
 function matchesWord(word: string): RawBuilder<boolean> {
@@ -32,10 +33,14 @@ export function listContacts(
   actor: ProfessionalActor,
   { search, ...pageQuery }: ContactListQuery,
 ): Promise<Page<Contact>> {
+  const words = search.match(/[^\s,]+/g);
   let query = selectContactViews(db, actor);
 
-  for (const word of search.match(/[^\s,]+/g) ?? [])
-    query = query.where(matchesWord(word));
+  // The trigram index finds a rare word fastest, and a scan in name order a common one.
+  if (words)
+    query = query
+      .where((eb) => eb.and(words.map(matchesWord)))
+      .modifyEnd(UNPREPARED);
 
   return fetchPage(query, pageQuery, {
     columns: ["sortName", "id"],

@@ -1,8 +1,9 @@
-import type {
-  PostgresCursor,
-  PostgresPool,
-  PostgresPoolClient,
-  PostgresQueryResult,
+import {
+  sql,
+  type PostgresCursor,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type PostgresQueryResult,
 } from "kysely";
 import { randomUUID } from "node:crypto";
 import pg from "pg";
@@ -14,9 +15,16 @@ const MAX_STATEMENT_LENGTH = 5000;
 /** PostgreSQL's "cached plan must not change result type", after a migration has altered a table. */
 const STALE_STATEMENT_CODE = "0A000";
 
+const UNPREPARED_COMMENT = "/* unprepared */";
+
+/** Pass it to `modifyEnd` of a query whose best plan depends on its values. PostgreSQL then plans each execution. */
+export const UNPREPARED = sql.raw(UNPREPARED_COMMENT);
+
 const statementNamesByText = new Map<string, string>();
 
 function getStatementName(text: string): string | undefined {
+  if (text.endsWith(UNPREPARED_COMMENT)) return undefined;
+
   const hasCapacity =
     text.length <= MAX_STATEMENT_LENGTH &&
     statementNamesByText.size < MAX_STATEMENT_COUNT;

@@ -10,11 +10,11 @@ import {
 } from "@doorstep/domain/permissions";
 import { listWorkingIntervals } from "@doorstep/domain/slots";
 import { createInterval } from "@doorstep/domain/time";
-import { sql } from "kysely";
 import type { Context } from "../../platform/context";
 import type { Database } from "../../platform/database/connection";
 import { matchAny } from "../../platform/database/expressions";
 import { markNoShowsFor } from "../jobs/no-show-deadline";
+import { buildStatusFilter } from "../jobs/status-filter";
 import { selectBookings } from "../schedule/bookings";
 import { loadPeople } from "../schedule/load-people";
 import { selectTimeOff } from "../schedule/time-off";
@@ -26,9 +26,6 @@ function listUnreservedVisits(
   businessId: string,
   assigneeIds: string[],
 ): Promise<UnreservedVisit[]> {
-  // Literal statuses let the planner use the partial index of open jobs.
-  const openStatuses = OPEN_JOB_STATUSES.map((status) => sql.lit(status));
-
   return db
     .selectFrom("unreservedVisits as visits")
     .innerJoin("jobs", "jobs.id", "visits.jobId")
@@ -42,7 +39,7 @@ function listUnreservedVisits(
     ])
     .where("jobs.businessId", "=", businessId)
     .where("jobs.assigneeId", "=", matchAny(assigneeIds))
-    .where("jobs.status", "in", openStatuses)
+    .where(buildStatusFilter(OPEN_JOB_STATUSES))
     .orderBy("visits.startAt")
     .limit(MAX_UNRESERVED_VISITS)
     .execute();

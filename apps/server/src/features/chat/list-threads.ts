@@ -67,13 +67,18 @@ export function countUnreadMessages(
   db: Database,
   actor: ChatActor,
 ): Promise<UnreadCount> {
+  // As a join, it could be planned to start from all of the actor's threads and not from the unread ones.
+  const isMember = db
+    .selectFrom("chatThreads")
+    .leftJoin("jobs", "jobs.offerId", "chatThreads.offerId")
+    .select(sql`${buildMembershipFilter(actor)}`.as("isMember"))
+    .where("chatThreads.id", "=", sql.ref<string>("chatReadStates.threadId"));
+
   return db
     .selectFrom("chatReadStates")
-    .innerJoin("chatThreads", "chatThreads.id", "chatReadStates.threadId")
-    .leftJoin("jobs", "jobs.offerId", "chatThreads.offerId")
     .select(sql<number>`coalesce(sum(unread_count), 0)`.as("unreadCount"))
     .where("chatReadStates.accountId", "=", actor.id)
     .where("chatReadStates.unreadCount", ">", sql.lit(0))
-    .where(buildMembershipFilter(actor))
+    .where(sql<boolean>`${isMember}`)
     .executeTakeFirstOrThrow();
 }

@@ -5,13 +5,14 @@ import type { Database } from "../../platform/database/connection";
 import { matchAny } from "../../platform/database/expressions";
 import type { Transaction } from "../../platform/database/transaction";
 import { updateJob } from "../jobs/jobs";
+import { buildStatusFilter } from "../jobs/status-filter";
 
 export function selectOpenJobs(db: Database, contactIds: readonly string[]) {
   return db
     .selectFrom("jobs")
     .select(["id", "contactId"])
     .where("contactId", "=", matchAny(contactIds))
-    .where("status", "in", OPEN_JOB_STATUSES);
+    .where(buildStatusFilter(OPEN_JOB_STATUSES));
 }
 
 /** Copies each contact's name and address. Finished jobs keep what their invoice says, and marketplace jobs what the client entered. */

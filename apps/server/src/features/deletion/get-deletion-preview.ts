@@ -11,10 +11,12 @@ import { isProfessional, type UserActor } from "@doorstep/domain/permissions";
 import { partition } from "es-toolkit";
 import type { Context } from "../../platform/context";
 import type { Database } from "../../platform/database/connection";
+import { buildStatusFilter } from "../jobs/status-filter";
 import { countVisibleOffers } from "../offers/business-offers";
 import { getUnpaidTotals } from "../payments/list-payments";
 import { getTeam } from "../teams/get-team";
 
+/** The order selects a partial index of open jobs. Without it, the planner may scan all of the business's jobs. */
 function listOpenJobs(
   db: Database,
   filter: { businessId: string; assigneeId?: string },
@@ -23,7 +25,8 @@ function listOpenJobs(
     .selectFrom("jobs")
     .select("status")
     .where((eb) => eb.and(filter))
-    .where("status", "in", OPEN_JOB_STATUSES)
+    .where(buildStatusFilter(OPEN_JOB_STATUSES))
+    .orderBy("slotStart")
     .execute();
 }
 

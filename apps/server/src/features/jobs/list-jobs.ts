@@ -19,6 +19,7 @@ import {
   type BindParameter,
 } from "../../platform/database/precompile-query";
 import { selectJobViews } from "./job-view";
+import { buildStatusFilter } from "./status-filter";
 import { IS_UNPAID } from "./unpaid-jobs";
 
 type JobQuery = ReturnType<typeof selectJobViews>;
@@ -93,10 +94,6 @@ function sortUnpaidThenLatestFirst(
 }
 
 function precompileList(variant: ListVariant) {
-  // Literal statuses let the planner use the partial indexes.
-  const statuses = JOB_STATUSES_BY_SEGMENT[variant.segment].map((status) =>
-    sql.lit(status),
-  );
   const sortJobs =
     variant.segment === "done" ? sortUnpaidThenLatestFirst : sortSoonestFirst;
 
@@ -104,7 +101,7 @@ function precompileList(variant: ListVariant) {
     const query = filterByActor(selectJobViews(db), variant, bindParameter);
 
     return sortJobs(query, variant, bindParameter)
-      .where("jobs.status", "in", statuses)
+      .where(buildStatusFilter(JOB_STATUSES_BY_SEGMENT[variant.segment]))
       .limit(bindParameter("rowCount"));
   });
 }

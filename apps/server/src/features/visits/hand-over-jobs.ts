@@ -10,6 +10,7 @@ import type { Row } from "../../platform/database/rows";
 import type { Transaction } from "../../platform/database/transaction";
 import { updateJob } from "../jobs/jobs";
 import { applyNoShowDeadline } from "../jobs/no-show-deadline";
+import { buildStatusFilter } from "../jobs/status-filter";
 import { transferVisit, unreserveVisit, type Visit } from "../schedule/visits";
 import { changeAssignee } from "./change-assignee";
 import { listOpenVisits, loadPeopleForVisits } from "./open-visits";
@@ -35,7 +36,7 @@ async function lockUnfinishedJobs(
     .where("assigneeId", "=", assigneeId)
     .where((eb) =>
       eb.or([
-        eb("status", "in", OPEN_JOB_STATUSES),
+        buildStatusFilter(OPEN_JOB_STATUSES),
         eb("status", "=", "no_show").and("noShowAt", ">", correctableSince),
       ]),
     )

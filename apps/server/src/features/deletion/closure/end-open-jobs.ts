@@ -4,6 +4,7 @@ import type { ExpressionOrFactory, SqlBool } from "kysely";
 import type { DB } from "../../../platform/database/tables.generated";
 import type { Transaction } from "../../../platform/database/transaction";
 import { applyNoShowDeadline } from "../../jobs/no-show-deadline";
+import { buildStatusFilter } from "../../jobs/status-filter";
 import { transitionJob } from "../../jobs/transition-job";
 
 /** Leaves a job unchanged if `actionsByStatus` has no action for its status. */
@@ -19,7 +20,7 @@ export async function endOpenJobs(
     .selectFrom("jobs")
     .selectAll()
     .where(filter)
-    .where("status", "in", OPEN_JOB_STATUSES)
+    .where(buildStatusFilter(OPEN_JOB_STATUSES))
     .orderBy("id")
     .forNoKeyUpdate()
     .execute();

@@ -1,6 +1,6 @@
 /** Page setup and text rows on top of pdfkit. Lengths are in points, and `pdf.y` is the cursor. */
-import { createRequire } from "node:module";
 import PDFDocument from "pdfkit";
+import { BOLD_FONT, REGULAR_FONT } from "./fonts";
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -8,13 +8,6 @@ export const MARGIN = 54;
 export const RULE_COLOR = "#E2E5EA";
 
 const LETTER_PAPER_REGIONS = ["US", "CA", "MX"];
-
-// PDF's built-in fonts lack most accented letters. Module resolution also finds these from a bundle.
-const require = createRequire(import.meta.url);
-const REGULAR_FONT =
-  require.resolve("@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf");
-const BOLD_FONT =
-  require.resolve("@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf");
 
 const TEXT_STYLES = {
   title: { font: BOLD_FONT, size: 24, color: "#111827" },
@@ -39,7 +32,6 @@ export function createPdf(info: PDFKit.DocumentInfo, locale: string): Pdf {
   return new PDFDocument({
     size: LETTER_PAPER_REGIONS.includes(region) ? "LETTER" : "A4",
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: 72 },
-    font: REGULAR_FONT,
     lang: locale,
     info,
     bufferPages: true,

@@ -1,0 +1,18 @@
+/** PDF's built-in fonts lack most accented letters. These are shared, because parsing them takes longer than drawing an invoice. */
+import { openSync } from "fontkit";
+import { createRequire } from "node:module";
+
+// Module resolution also finds the files from a bundle.
+const require = createRequire(import.meta.url);
+
+function openFont(fileName: string): PDFKit.Mixins.PDFFontSource {
+  const font = openSync(
+    require.resolve(`@expo-google-fonts/noto-sans/${fileName}`),
+  );
+
+  // pdfkit accepts a fontkit font, which @types/pdfkit does not declare.
+  return font as unknown as PDFKit.Mixins.PDFFontSource;
+}
+
+export const REGULAR_FONT = openFont("400Regular/NotoSans_400Regular.ttf");
+export const BOLD_FONT = openFont("600SemiBold/NotoSans_600SemiBold.ttf");

@@ -5,6 +5,8 @@ const DISABLED_FEATURES = [
   // Each browser context would load two hidden pages for its address bar.
   "WebUIOmniboxPopup",
   "WebUIOmniboxAimPopup",
+  // Each browser context would start a renderer process that it never uses.
+  "SpareRendererForSitePerProcess",
   // This list replaces Playwright's own, so it repeats the entries that matter here.
   "AimEnabled",
   "DestroyProfileOnBrowserClose",

@@ -11,20 +11,23 @@ export { expect };
 const NETWORK_LOG_PATTERN =
   /^Failed to load resource: (net::|.* status of 4\d\d)|^WebSocket connection to .* failed/;
 
-function buildStorageState(appUrl, apiUrl, account) {
-  const localStorage = [{ name: "doorstep.apiUrl", value: apiUrl }];
+function buildStorageItems(apiUrl, account) {
+  const items = { "doorstep.apiUrl": apiUrl };
   if (account) {
     const state = {
       session: { token: account.token, userId: account.id },
       expiredUserId: null,
     };
-    localStorage.push({
-      name: "doorstep.session",
-      value: JSON.stringify({ state, version: 0 }),
-    });
+    items["doorstep.session"] = JSON.stringify({ state, version: 0 });
   }
 
-  return { cookies: [], origins: [{ origin: appUrl, localStorage }] };
+  return items;
+}
+
+/** Runs in the page before each load. Playwright's `storageState` would start a further renderer process. */
+function fillEmptyStorage({ origin, items }) {
+  if (location.origin === origin && localStorage.length === 0)
+    Object.assign(localStorage, items);
 }
 
 export const test = base.extend({
@@ -66,10 +69,13 @@ export const test = base.extend({
     await provide(async (account, path = "/", contextOptions = {}) => {
       const context = await browser.newContext({
         baseURL: appUrl,
-        storageState: buildStorageState(appUrl, system.url, account),
         ...contextOptions,
       });
       contexts.push(context);
+      await context.addInitScript(fillEmptyStorage, {
+        origin: appUrl,
+        items: buildStorageItems(system.url, account),
+      });
       context.on("weberror", (webError) =>
         consoleErrors.push(webError.error().stack),
       );

@@ -63,10 +63,14 @@ export async function runAsMaintenance<Result>(
   }
 }
 
-async function createDatabase(client: pg.Client, name: string): Promise<void> {
+async function createDatabase(
+  client: pg.Client,
+  name: string,
+  templateName = "template0",
+): Promise<void> {
   try {
     await client.query(
-      `create database ${client.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+      `create database ${client.escapeIdentifier(name)} template ${templateName} encoding 'UTF8'`,
     );
   } catch (error) {
     if (
@@ -100,16 +104,22 @@ export function ensureDevDatabase(): Promise<number> {
 }
 
 export interface TemporaryDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-/** Creates an empty database beside the development one, which it leaves alone. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a database beside the development one, which it leaves alone. It is empty, or a copy of `templateName`. */
+export async function createTemporaryDatabase(
+  templateName?: string,
+): Promise<TemporaryDatabase> {
   const name = `doorstep_tmp_${crypto.randomUUID().replaceAll("-", "")}`;
-  await runAsMaintenance((client) => createDatabase(client, name));
+  await runAsMaintenance((client) =>
+    createDatabase(client, name, templateName),
+  );
 
   return {
+    name,
     url: replaceDatabaseName(getDevDatabaseUrl(), name),
     async drop() {
       await runAsMaintenance((client) =>

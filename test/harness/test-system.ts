@@ -4,12 +4,12 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
-import { createTemporaryDatabase } from "../../dev/database";
 import { createFakePorts } from "../../dev/fakes";
 import { AdjustableClock } from "../../dev/fakes/adjustable-clock";
 import { createDevSettings } from "../../dev/settings";
 import { createApiClient } from "./api-client";
 import { ScriptedInterpreter } from "./scripted-interpreter";
+import { createTestDatabase } from "./test-database";
 
 /** Friday 8 January 2027, 09:00 in New York. The clock stands still until a test moves it. */
 export const START_TIME = "2027-01-08T14:00:00.000Z";
@@ -27,7 +27,7 @@ function createTestPorts(fileDirectory) {
 /** The real server and worker on a database of their own, with fake ports. */
 export class TestSystem {
   async start(settingOverrides = {}) {
-    this.database = await createTemporaryDatabase();
+    this.database = await createTestDatabase();
     this.fileDirectory = await mkdtemp(join(tmpdir(), "doorstep-files-"));
     this.ports = createTestPorts(this.fileDirectory);
     this.settings = {

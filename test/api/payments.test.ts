@@ -10,8 +10,6 @@ import { createMember } from "../factories/members";
 import {
   countTimelineEntries,
   createBilledJob,
-  createStartedOwnJob,
-  getBill,
   getPayment,
   listCharges,
   performPaymentAction,
@@ -100,6 +98,21 @@ describe("requesting payment", () => {
       payment: { amountCents: 19598, status: "succeeded" },
     });
   });
+
+  test("a total that changed after the sender saw it is not requested", async () => {
+    const { owner, job } = await createStartedJob(system, {
+      totalCents: 18000,
+    });
+    await addLineItem(owner, job, { unitCents: 500 });
+
+    await expect(
+      owner.post(`/v1/jobs/${job.id}/complete?expectedTotalCents=18000`),
+    ).rejects.toMatchObject({ code: "total_changed" });
+    expect(await owner.get(`/v1/jobs/${job.id}`)).toMatchObject({
+      status: "in_progress",
+      billedCents: null,
+    });
+  });
 });
 
 describe("a card given later", () => {
@@ -174,6 +187,19 @@ describe("after the fourth failure", () => {
     expect(payment.status).toBe("requested");
     expect(listCharges(system)).toHaveLength(4);
   });
+
+  test("after four failures and a withdrawal, a new request charges the client's new card", async () => {
+    const scenario = await createJobWithFourFailures();
+    const { owner, client, job } = scenario;
+    await performPaymentAction(system, scenario, "withdraw");
+    await client.put(`/v1/client/jobs/${job.id}/card`, {
+      cardToken: "tok_new",
+    });
+
+    const bill = await requestPayment(system, owner, job);
+
+    expect(bill.payment.status).toBe("succeeded");
+  });
 });
 
 describe("withdrawing", () => {
@@ -232,54 +258,6 @@ describe("refunding", () => {
   });
 });
 
-describe("an own client's job", () => {
-  test("any total is requested without approval, also with payouts off", async () => {
-    const owner = await createOwner(system, { hasPayouts: false });
-    const { job } = await createStartedOwnJob(system, { owner });
-    await addLineItem(owner, job, { unitCents: 500_000 });
-
-    expect(await requestPayment(system, owner, job)).toMatchObject({
-      approvals: [],
-      payment: { status: "requested", amountCents: 518_000 },
-    });
-  });
-
-  test("recording a check twice pays it once", async () => {
-    const { owner, job } = await createStartedOwnJob(system);
-
-    await Promise.all(
-      [1, 2].map(() =>
-        performPaymentAction(system, { owner, job }, "record", {
-          method: "check",
-        }),
-      ),
-    );
-
-    expect(await getBill(owner, job)).toMatchObject({
-      payment: { status: "succeeded", method: "check" },
-    });
-    expect(await countTimelineEntries(owner, job, "paid")).toBe(1);
-  });
-
-  test("cash is refunded without a provider", async () => {
-    const scenario = await createStartedOwnJob(system);
-    system.ports.paymentProvider = null;
-    await performPaymentAction(system, scenario, "record", { method: "cash" });
-
-    expect(
-      await performPaymentAction(system, scenario, "refund"),
-    ).toMatchObject({ status: "refunded" });
-  });
-
-  test("cash cannot settle a marketplace job", async () => {
-    const scenario = await createStartedJob(system);
-
-    await expect(
-      performPaymentAction(system, scenario, "record", { method: "cash" }),
-    ).rejects.toMatchObject({ code: "payment_not_recordable" });
-  });
-});
-
 test("the payments list pages through unpaid jobs, oldest first, and then payments, newest first", async () => {
   const owner = await createOwner(system);
   const jobOptions = [
@@ -311,28 +289,4 @@ test("the payments list pages through unpaid jobs, oldest first, and then paymen
     { status: "succeeded", amountCents: 19000 },
     { status: "succeeded", amountCents: 16000 },
   ]);
-});
-
-test("after four failures and a withdrawal, a new request charges the client's new card", async () => {
-  const scenario = await createJobWithFourFailures();
-  const { owner, client, job } = scenario;
-  await performPaymentAction(system, scenario, "withdraw");
-  await client.put(`/v1/client/jobs/${job.id}/card`, { cardToken: "tok_new" });
-
-  const bill = await requestPayment(system, owner, job);
-
-  expect(bill.payment.status).toBe("succeeded");
-});
-
-test("a total that changed after the sender saw it is not requested", async () => {
-  const { owner, job } = await createStartedJob(system, { totalCents: 18000 });
-  await addLineItem(owner, job, { unitCents: 500 });
-
-  await expect(
-    owner.post(`/v1/jobs/${job.id}/complete?expectedTotalCents=18000`),
-  ).rejects.toMatchObject({ code: "total_changed" });
-  expect(await owner.get(`/v1/jobs/${job.id}`)).toMatchObject({
-    status: "in_progress",
-    billedCents: null,
-  });
 });

@@ -126,9 +126,14 @@ export type ApprovalAnswer = z.output<typeof approvalAnswerSchema>;
 
 export const cardInputSchema = z.object({ cardToken: cardTokenSchema });
 
+const EXPECTED_TOTAL_DESCRIPTION =
+  "The total that the sender saw. Any other total is refused.";
+
 export const recordPaymentSchema = z.object({
   method: z.enum(RECORDED_PAYMENT_METHODS),
+  expectedTotalCents: z.int().optional().describe(EXPECTED_TOTAL_DESCRIPTION),
 });
+export type RecordPaymentInput = z.output<typeof recordPaymentSchema>;
 
 const paymentListItemSchema = z
   .object({
@@ -167,5 +172,5 @@ export const requestPaymentQuerySchema = z.object({
     .number()
     .int()
     .optional()
-    .describe("The total that the sender saw. Any other total is refused."),
+    .describe(EXPECTED_TOTAL_DESCRIPTION),
 });

@@ -49,7 +49,7 @@ function RecordPaymentSheet({
           onPress={() =>
             recording.mutate({
               params: { path: { id: bill.jobId } },
-              body: { method },
+              body: { method, expectedTotalCents: bill.totalCents },
             })
           }
         />

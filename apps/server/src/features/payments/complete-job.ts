@@ -11,6 +11,7 @@ export async function completeJob(
   tx: Transaction,
   job: Row<"jobs">,
   actorId: string,
+  expectedTotalCents: number | undefined,
 ): Promise<BillTotals> {
   if (job.status !== "completed")
     await transitionJob(tx, job, "complete", actorId);
@@ -22,6 +23,11 @@ export async function completeJob(
   if (totals.totalCents <= 0) throw new ApiError("total_not_positive");
   if (totals.totalCents > MAX_AMOUNT_CENTS)
     throw new ApiError("total_too_large");
+  if (
+    expectedTotalCents !== undefined &&
+    expectedTotalCents !== totals.totalCents
+  )
+    throw new ApiError("total_changed");
 
   return totals;
 }

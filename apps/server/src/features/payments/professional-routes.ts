@@ -116,7 +116,7 @@ export const professionalRoutes: Route[] = [
     body: recordPaymentSchema,
     response: billSchema,
     handle: ({ context, actor, params, body }) =>
-      recordPayment(context, actor, params.id, body.method),
+      recordPayment(context, actor, params.id, body),
   }),
   defineRoute({
     method: "POST",

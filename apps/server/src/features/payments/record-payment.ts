@@ -1,6 +1,5 @@
 import { ApiError } from "@doorstep/contract/api-error";
-import type { Bill } from "@doorstep/contract/payments";
-import type { RecordedPaymentMethod } from "@doorstep/domain/billing";
+import type { Bill, RecordPaymentInput } from "@doorstep/contract/payments";
 import type { ProfessionalActor } from "@doorstep/domain/permissions";
 import type { Context } from "../../platform/context";
 import { changeBill } from "./change-bill";
@@ -13,7 +12,7 @@ export function recordPayment(
   context: Context,
   actor: ProfessionalActor,
   jobId: string,
-  method: RecordedPaymentMethod,
+  { method, expectedTotalCents }: RecordPaymentInput,
 ): Promise<Bill> {
   return changeBill(
     context,
@@ -23,7 +22,7 @@ export function recordPayment(
       if (job.offerId !== null) throw new ApiError("payment_not_recordable");
       if (job.status === "paid") return;
 
-      const totals = await completeJob(tx, job, actor.id);
+      const totals = await completeJob(tx, job, actor.id, expectedTotalCents);
       const payment =
         requestedPayment ?? (await createPayment(tx, job, totals));
 

@@ -1,4 +1,3 @@
-import { ApiError } from "@doorstep/contract/api-error";
 import type { Bill } from "@doorstep/contract/payments";
 import { getApprovalReason } from "@doorstep/domain/approvals";
 import type { ProfessionalActor } from "@doorstep/domain/permissions";
@@ -19,13 +18,7 @@ export function requestPayment(
   return changeBill(context, actor, jobId, async (tx, job, payment) => {
     if (payment) return;
 
-    const totals = await completeJob(tx, job, actor.id);
-    if (
-      expectedTotalCents !== undefined &&
-      expectedTotalCents !== totals.totalCents
-    )
-      throw new ApiError("total_changed");
-
+    const totals = await completeJob(tx, job, actor.id, expectedTotalCents);
     const reason = getApprovalReason(
       totals.subtotalCents,
       getBindingQuote(job),

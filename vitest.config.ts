@@ -4,7 +4,10 @@ export default defineConfig({
   test: {
     include: ["{apps,packages,dev,test}/**/*.test.ts"],
     exclude: ["**/node_modules/**", "test/native/**"],
-    globalSetup: ["test/harness/create-template-database.ts"],
+    globalSetup: [
+      "test/harness/create-template-database.ts",
+      "test/harness/bundle-test-programs.ts",
+    ],
     setupFiles: ["test/harness/seed-property-tests.ts"],
     // Each file has its own server and database, so workers can share loaded modules.
     isolate: false,

@@ -1,13 +1,13 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
+import { getProgramPath } from "./bundle-test-programs";
 
 /**
  * Starts a further server process on the system's database, with the system's fakes
  * and with its clock fixed at the current test time. `kill()` ends it with SIGKILL.
  */
 export async function startServerProcess(system) {
-  const child = fork("test/harness/server-process-entry.ts", {
-    execArgv: ["--import", "tsx"],
+  const child = fork(getProgramPath("server-process-entry"), {
     serialization: "advanced",
   });
   const exit = once(child, "exit");

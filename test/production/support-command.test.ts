@@ -3,6 +3,7 @@ import { promisify } from "node:util";
 import { expect, test } from "vitest";
 import { createBookedJob, getJob, performJobAction } from "../factories/jobs";
 import { getJanuaryTime } from "../factories/requests";
+import { getProgramPath } from "../harness/bundle-test-programs";
 import { setUpSystem } from "../harness/set-up-system";
 
 const system = setUpSystem();
@@ -10,7 +11,7 @@ const system = setUpSystem();
 async function runSupportCommand(...args) {
   const { stdout } = await promisify(execFile)(
     process.execPath,
-    ["--import", "tsx", "apps/server/src/support-command.ts", ...args],
+    [getProgramPath("support-command"), ...args],
     { env: { ...process.env, DATABASE_URL: system.database.url } },
   );
 

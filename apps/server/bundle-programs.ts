@@ -4,8 +4,10 @@ import { build, type Plugin } from "esbuild";
 const externalPackages: Plugin = {
   name: "external-packages",
   setup(bundler) {
-    bundler.onResolve({ filter: /^[^.]/ }, ({ path }) =>
-      path.startsWith("@doorstep/") ? null : { external: true },
+    bundler.onResolve({ filter: /^[^.]/ }, ({ path, kind }) =>
+      kind === "entry-point" || path.startsWith("@doorstep/")
+        ? null
+        : { external: true },
     );
   },
 };

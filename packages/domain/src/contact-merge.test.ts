@@ -38,6 +38,32 @@ test.each([
   );
 });
 
+function countPeopleAt(addressTexts) {
+  const imported = addressTexts.map((addressText) =>
+    buildContact({ addressText }),
+  );
+
+  return mergeContacts([], imported).created.length;
+}
+
+test.each([
+  ["PO Box 12", "PO Box 987"],
+  ["PO Box 12", "PO Box 123"],
+  ["Unit 1, 12 Main St", "Unit 1, 40 Oak Ave"],
+  ["12 North Main St", "12 North Oak St"],
+  ["12 Main St, Apt 1", "12 Main St, Apt 2"],
+  ["12 Main St, Boston", "12 Main St, Denver"],
+])("one name at %j and at %j is two people", (...addressTexts) => {
+  expect(countPeopleAt(addressTexts)).toBe(2);
+});
+
+test.each([
+  ["PO Box 12", "P.O. Box 12, Boston"],
+  ["12 North Oak Avenue", "12 N. Oak Ave., Boston, MA 02108"],
+])("one name at %j and at %j is one person", (...addressTexts) => {
+  expect(countPeopleAt(addressTexts)).toBe(1);
+});
+
 test("a duplicate fills blank fields and overwrites none", () => {
   const duplicate = { ...STORED, phone: "617 555 0199", notes: "Side door" };
 

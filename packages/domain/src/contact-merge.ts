@@ -2,7 +2,10 @@
  * Two contacts are one person if they have the same name and share an e-mail address, a phone number
  * or a street address, or if one of them has none of the three. A shared detail alone is not enough,
  * because households and property managers share theirs.
+ *
+ * Two addresses match if one begins with the whole of the other, as "12 Sample Street, Boston" does with "12 Sample St".
  */
+import { listAddressPrefixKeys } from "./addresses";
 import { getPhoneKey } from "./phone-numbers";
 import { listFoldedWords } from "./text-keys";
 
@@ -31,40 +34,47 @@ const OPTIONAL_FIELDS = [
   "notes",
 ] as const;
 
-/** The house number and the next word, so that "12 Sample St" equals "12 Sample Street, Boston". */
-const ADDRESS_KEY_WORD_COUNT = 2;
-
 /** Ignores word order, so that "Example, Jose" equals "José Example". */
 function getNameKey({ name }: ContactDetails): string {
   return listFoldedWords(name).sort().join(" ") || name;
 }
 
-function listDetailKeys({
+interface DetailKeys {
+  /** For the e-mail address, the phone number and the whole street address, where present. */
+  wholeKeys: string[];
+  addressPrefixKeys: string[];
+}
+
+function getDetailKeys({
   email,
   phone,
   addressText,
-}: ContactDetails): string[] {
-  const addressWords = listFoldedWords(addressText).slice(
-    0,
-    ADDRESS_KEY_WORD_COUNT,
-  );
+}: ContactDetails): DetailKeys {
+  const addressPrefixKeys = listAddressPrefixKeys(addressText);
+  const wholeKeys = [
+    email ?? "",
+    getPhoneKey(phone ?? ""),
+    addressPrefixKeys.at(-1) ?? "",
+  ].filter((key) => key !== "");
 
-  return [email ?? "", getPhoneKey(phone ?? ""), addressWords.join(" ")].filter(
-    (key) => key !== "",
-  );
+  return { wholeKeys, addressPrefixKeys };
 }
 
 /** Finds the same person in constant time, however many contacts share a name. */
 class ContactIndex {
   private readonly byName = new Map<string, ContactDetails>();
   private readonly byNameAndDetail = new Map<string, ContactDetails>();
+  private readonly byNameAndAddressPrefix = new Map<string, ContactDetails>();
 
   addContact(contact: ContactDetails): void {
     const nameKey = getNameKey(contact);
+    const { wholeKeys, addressPrefixKeys } = getDetailKeys(contact);
 
     this.byName.set(nameKey, contact);
-    for (const detailKey of listDetailKeys(contact))
-      this.byNameAndDetail.set(`${nameKey}|${detailKey}`, contact);
+    for (const key of wholeKeys)
+      this.byNameAndDetail.set(`${nameKey}|${key}`, contact);
+    for (const key of addressPrefixKeys)
+      this.byNameAndAddressPrefix.set(`${nameKey}|${key}`, contact);
   }
 
   findSamePerson(contact: ContactDetails): ContactDetails | undefined {
@@ -72,13 +82,27 @@ class ContactIndex {
     const nameMatch = this.byName.get(nameKey);
     if (!nameMatch) return undefined;
 
-    const detailKeys = listDetailKeys(contact);
-    if (detailKeys.length === 0 || listDetailKeys(nameMatch).length === 0)
+    const { wholeKeys, addressPrefixKeys } = getDetailKeys(contact);
+    if (
+      wholeKeys.length === 0 ||
+      getDetailKeys(nameMatch).wholeKeys.length === 0
+    )
       return nameMatch;
 
-    return detailKeys
-      .map((detailKey) => this.byNameAndDetail.get(`${nameKey}|${detailKey}`))
-      .find((match) => match !== undefined);
+    const findMatch = (
+      contactsByKey: Map<string, ContactDetails>,
+      keys: string[],
+    ): ContactDetails | undefined =>
+      keys
+        .map((key) => contactsByKey.get(`${nameKey}|${key}`))
+        .find((match) => match !== undefined);
+
+    // An equal detail, then a shorter form of the address, then a longer one.
+    return (
+      findMatch(this.byNameAndDetail, wholeKeys) ??
+      findMatch(this.byNameAndDetail, addressPrefixKeys) ??
+      findMatch(this.byNameAndAddressPrefix, addressPrefixKeys.slice(-1))
+    );
   }
 }
 

@@ -145,8 +145,9 @@ describe("the client's record", () => {
 
   test("counts a no-show outside their window that they confirmed", async () => {
     const scenario = await createBookedJob(system);
-    await moveJob(scenario.owner, scenario.job, getJanuaryTime("08:00"));
-    await confirmJob(scenario.client, scenario.job);
+    const { owner, client, job } = scenario;
+    const movedJob = await moveJob(owner, job, getJanuaryTime("08:00"));
+    await confirmJob(client, movedJob);
 
     await system.setClock(NO_SHOW_TIME);
 

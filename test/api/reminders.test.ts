@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import {
   confirmJob,
   createBookedJob,
+  createMemberJob,
   createStartedJob,
   getJob,
   listTimelineTypes,
@@ -232,6 +233,16 @@ describe("confirmation", () => {
     });
   });
 
+  test("of a time from which the job has moved is refused", async () => {
+    const { owner, client, job } = await createBookedJob(system);
+
+    await moveJob(owner, job, getJanuaryTime("14:00", 12));
+
+    await expect(confirmJob(client, job)).rejects.toMatchObject({
+      code: "job_moved",
+    });
+  });
+
   test("is assumed for a job booked under 24 hours ahead", async () => {
     await system.setClock(getJanuaryTime("10:01", 10));
     const { owner, job } = await createBookedJob(system);
@@ -273,6 +284,44 @@ describe("confirmation", () => {
     ).toMatchObject({
       confirmation: "confirmed",
       slotEnd: getJanuaryTime("12:00"),
+    });
+  });
+});
+
+describe("a job that regains its slot under 24 hours ahead", () => {
+  /** Takes a job's slot at `lostAt`, by removing its assignee while the owner is busy. The owner is then free, 20 hours ahead. */
+  async function createJobWithoutSlot(lostAt) {
+    const { owner, member, job } = await createMemberJob(system);
+    const { job: conflictingJob } = await createOwnJob(system, { owner });
+    await system.setClock(lostAt);
+    await owner.delete(`/v1/team/members/${member.id}`);
+    await performJobAction(owner, conflictingJob, "cancel");
+    await system.setClock(getJanuaryTime("14:00", 10));
+
+    return { owner, job };
+  }
+
+  test.each([
+    ["a reassignment", (owner, job) => reassignJob(owner, job, owner)],
+    ["a move", (owner, job) => moveJob(owner, job, job.slotStart)],
+  ])(
+    "by %s needs no confirmation from a client who was never asked",
+    async (_change, regainSlot) => {
+      const { owner, job } = await createJobWithoutSlot(
+        getJanuaryTime("09:00", 10),
+      );
+
+      expect(await regainSlot(owner, job)).toMatchObject({
+        confirmation: "assumed",
+      });
+    },
+  );
+
+  test("still awaits a client who was asked", async () => {
+    const { owner, job } = await createJobWithoutSlot(DAY_BEFORE);
+
+    expect(await reassignJob(owner, job, owner)).toMatchObject({
+      confirmation: "pending",
     });
   });
 });

@@ -84,7 +84,9 @@ export async function listTimelineTypes(professional, job) {
 }
 
 export function confirmJob(client, job) {
-  return client.post(`/v1/client/jobs/${job.id}/confirm`);
+  return client.post(`/v1/client/jobs/${job.id}/confirm`, {
+    slotStart: job.slotStart,
+  });
 }
 
 export function moveJob(professional, job, slotStart, fields) {

@@ -32,7 +32,10 @@ async function* confirmJob({ job, client }: BookedJob): Scenario {
   if (job.status !== "booked" || job.confirmation !== "pending") return;
 
   yield Date.parse(job.slotStart) - 23 * HOUR_MS;
-  await client.api.POST("/v1/client/jobs/{id}/confirm", buildIdParams(job.id));
+  await client.api.POST("/v1/client/jobs/{id}/confirm", {
+    ...buildIdParams(job.id),
+    body: { slotStart: job.slotStart },
+  });
 }
 
 export async function* startJob({ job, assignee }: AssignedJob): Scenario {

@@ -8,7 +8,7 @@ import {
 import { NO_SHOW_MARKS } from "@doorstep/domain/no-show-mark";
 import { JOB_SIDES } from "@doorstep/domain/permissions";
 import { z } from "zod";
-import { jobTypeSchema, tradeSchema } from "./fields";
+import { instantSchema, jobTypeSchema, tradeSchema } from "./fields";
 import { pageQuerySchema } from "./pagination";
 import { paymentStatusSchema } from "./payments";
 
@@ -125,4 +125,10 @@ export type JobListQuery = z.output<typeof jobListQuerySchema>;
 
 export const jobActionSchema = z.object({
   action: z.enum(PROFESSIONAL_JOB_ACTIONS),
+});
+
+export const confirmJobSchema = z.object({
+  slotStart: instantSchema.describe(
+    "The start that the client was shown. If the job now has another, the call fails with job_moved.",
+  ),
 });

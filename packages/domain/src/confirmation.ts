@@ -26,3 +26,21 @@ export function getInitialConfirmation(
 
   return leadMs < CONFIRMATION_REQUEST_LEAD_MS ? "assumed" : "pending";
 }
+
+/**
+ * Returns the state of a job whose unchanged start is reserved again at `reservedAt`.
+ * That skips a reminder whose time has passed, so a client who has not been asked yet may never be.
+ */
+export function getResumedConfirmation(
+  job: {
+    offerId: string | null;
+    slotStart: Date;
+    confirmation: ConfirmationState;
+    reminderSent: boolean;
+  },
+  reservedAt: Date,
+): ConfirmationState {
+  return job.confirmation === "pending" && !job.reminderSent
+    ? getInitialConfirmation(job, reservedAt)
+    : job.confirmation;
+}

@@ -53,7 +53,10 @@ export function buildClientRequests(fixture) {
     ...buildPostingRequests(fixture),
     "GET /v1/client/jobs": { allowed: ANY_CLIENT, query: { segment: "done" } },
     "GET /v1/client/jobs/{id}": buildJobRequest(bookedJob),
-    "POST /v1/client/jobs/{id}/confirm": buildJobRequest(bookedJob),
+    "POST /v1/client/jobs/{id}/confirm": {
+      ...buildJobRequest(bookedJob),
+      body: { slotStart: bookedJob.slotStart },
+    },
     "POST /v1/client/jobs/{id}/cancel": buildJobRequest(bookedJob),
     "POST /v1/client/jobs/{id}/dispute-no-show": buildJobRequest(noShowJob),
     "GET /v1/client/jobs/{id}/bill": buildJobRequest(paidJob),

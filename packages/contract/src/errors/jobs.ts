@@ -7,6 +7,10 @@ export const JOB_ERRORS = {
     status: 409,
     message: "This job was just reassigned. Check it and try again.",
   },
+  job_moved: {
+    status: 409,
+    message: "This job has a new time. Check it and confirm again.",
+  },
   job_time_passed: {
     status: 409,
     message: "This job's time has passed. Choose a new time for it.",

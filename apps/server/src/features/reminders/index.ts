@@ -1,5 +1,5 @@
 import { idParamsSchema } from "@doorstep/contract/fields";
-import { jobDetailSchema } from "@doorstep/contract/jobs";
+import { confirmJobSchema, jobDetailSchema } from "@doorstep/contract/jobs";
 import type { Feature } from "../../platform/feature";
 import { defineRoute } from "../../platform/http/route";
 import { confirmJob } from "./confirm-job";
@@ -14,9 +14,10 @@ export const remindersFeature: Feature = {
       summary: "Confirm the time of a booked job",
       access: "client",
       params: idParamsSchema,
+      body: confirmJobSchema,
       response: jobDetailSchema,
-      handle: ({ context, actor, params }) =>
-        confirmJob(context, actor, params.id),
+      handle: ({ context, actor, params, body }) =>
+        confirmJob(context, actor, params.id, body.slotStart),
     }),
   ],
   deadlineProcessors: [publishDueReminders, markMissedConfirmations],

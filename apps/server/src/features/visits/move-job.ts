@@ -1,7 +1,10 @@
 import { ApiError } from "@doorstep/contract/api-error";
 import type { JobDetail } from "@doorstep/contract/jobs";
 import type { MoveJobInput } from "@doorstep/contract/visits";
-import { getInitialConfirmation } from "@doorstep/domain/confirmation";
+import {
+  getInitialConfirmation,
+  getResumedConfirmation,
+} from "@doorstep/domain/confirmation";
 import type { ProfessionalActor } from "@doorstep/domain/permissions";
 import type { Context } from "../../platform/context";
 import type { Row } from "../../platform/database/rows";
@@ -28,17 +31,22 @@ async function changeJobTime(
   { slotStart, slotEnd }: ClaimedSlot,
   actorId: string,
 ): Promise<void> {
-  const isNewStart = slotStart.getTime() !== job.slotStart.getTime();
+  if (slotStart.getTime() === job.slotStart.getTime()) {
+    await updateJob(tx, job.id, {
+      slotEnd,
+      confirmation: getResumedConfirmation(job, tx.now),
+    });
+
+    return;
+  }
 
   await updateJob(tx, job.id, {
     slotStart,
     slotEnd,
-    ...(isNewStart && {
-      reminderSent: false,
-      confirmation: getInitialConfirmation({ ...job, slotStart }, tx.now),
-    }),
+    reminderSent: false,
+    confirmation: getInitialConfirmation({ ...job, slotStart }, tx.now),
   });
-  if (isNewStart) await recordJobEvent(tx, job.id, "rescheduled", actorId);
+  await recordJobEvent(tx, job.id, "rescheduled", actorId);
 }
 
 /** Moves a booked job to a free slot, which may be another person's. A repeated call changes nothing. */
@@ -59,7 +67,7 @@ export function moveJob(
 
     const visit = await getFirstVisit(tx.db, jobId);
     const slot = await claimVisitSlot(tx, job, visit, input);
-    if (hasSameTime(visit, slot)) {
+    if (hasSameTime(visit, slot) && !visit.needsRescheduling) {
       await transferVisit(tx, visit, slot.assigneeId);
     } else {
       await moveVisit(tx, visit, slot);

@@ -1,6 +1,7 @@
 import { ApiError } from "@doorstep/contract/api-error";
 import type { JobDetail } from "@doorstep/contract/jobs";
 import type { AssigneeOptions } from "@doorstep/contract/visits";
+import { getResumedConfirmation } from "@doorstep/domain/confirmation";
 import { isJobOpen, needsNewTime } from "@doorstep/domain/job-machine";
 import {
   canTakeJob,
@@ -11,7 +12,7 @@ import type { Context } from "../../platform/context";
 import type { Database } from "../../platform/database/connection";
 import type { Row } from "../../platform/database/rows";
 import type { Transaction } from "../../platform/database/transaction";
-import { getJobRowFor } from "../jobs/jobs";
+import { getJobRowFor, updateJob } from "../jobs/jobs";
 import { createStatusError } from "../jobs/status-error";
 import { transferVisit, type Visit } from "../schedule/visits";
 import { changeAssignee } from "./change-assignee";
@@ -87,6 +88,10 @@ export function reassignJob(
       await transferVisits(tx, job, visits, assigneeId);
       await changeAssignee(tx, job, assigneeId, actor.id);
       await updateReschedulingFlag(tx, job);
+      if (visits.some((visit) => visit.isFirstVisit && visit.needsRescheduling))
+        await updateJob(tx, jobId, {
+          confirmation: getResumedConfirmation(job, tx.now),
+        });
     },
   );
 }

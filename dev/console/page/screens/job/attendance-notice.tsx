@@ -42,7 +42,12 @@ export function AttendanceNotice({
         <ActionButton
           label="Confirm visit"
           variant="primary"
-          action={() => api.POST("/v1/client/jobs/{id}/confirm", params)}
+          action={() =>
+            api.POST("/v1/client/jobs/{id}/confirm", {
+              ...params,
+              body: { slotStart: job.slotStart },
+            })
+          }
         />
       </div>
     );

@@ -9,7 +9,7 @@ import {
 } from "../factories/deletion";
 import { listExportedRows } from "../factories/csv";
 import { createFullHistory } from "../factories/full-history";
-import { createPaidJob, getJob, performJobAction } from "../factories/jobs";
+import { createPaidJob, getJob } from "../factories/jobs";
 import { listMessageTexts } from "../factories/messages";
 import { createOwnJob } from "../factories/own-jobs";
 import { createBilledJob } from "../factories/payments";
@@ -87,19 +87,22 @@ test("an owner's hours, time off and settings go, and the payments stay", async 
   expect(await listPayments()).toEqual(expectedPayments);
 });
 
-test("a client's address goes from the jobs of a contact that was deleted before", async () => {
-  const scenario = await createPaidJob(system);
-  const { owner, job } = scenario;
-  const ownJob = await createOwnJob(system, {
-    owner,
-    contact: { id: job.contactId },
+test("a client's details go from the jobs and series of a contact that was edited and then deleted", async () => {
+  const { owner, client, job } = await createPaidJob(system);
+  const contact = await owner.put(`/v1/contacts/${job.contactId}`, {
+    name: "Maya Lindqvist",
+    addressText: "9 Juniper Row",
   });
-  await performJobAction(owner, ownJob.job, "cancel");
-  await owner.delete(`/v1/contacts/${job.contactId}`);
+  const description = "The key is under the mat.";
+  await createOwnJob(system, { owner, contact, description, intervalWeeks: 4 });
+  await deleteClient(client);
+  await owner.delete(`/v1/contacts/${contact.id}`);
 
-  await eraseAccount(scenario, "client");
+  await system.advanceClock({ days: 30 });
 
-  expect(await findTraces(system, [job.addressText])).toEqual([]);
+  expect(
+    await findTraces(system, [contact.name, contact.addressText, description]),
+  ).toEqual([]);
 });
 
 test("the address starts afresh once the request is done", async () => {

@@ -5,9 +5,11 @@ import { deleteClient, deleteUser } from "../factories/deletion";
 import {
   createBookedJob,
   createMemberJob,
+  createPaidJob,
   createStartedJob,
   getJob,
   performJobAction,
+  reassignJob,
 } from "../factories/jobs";
 import { createMember, sendInvitation } from "../factories/members";
 import {
@@ -15,7 +17,7 @@ import {
   registerClientDevice,
   registerDevice,
 } from "../factories/notifications";
-import { createOwnJob } from "../factories/own-jobs";
+import { createOwnJob, listUpcomingJobs } from "../factories/own-jobs";
 import { createBilledJob, requestPayment } from "../factories/payments";
 import {
   createOffer,
@@ -284,6 +286,52 @@ describe("a client", () => {
     expect(await requestPayment(system, owner, job)).toMatchObject({
       payment: { status: "succeeded" },
     });
+  });
+});
+
+describe("a client for whom a business has booked a series", () => {
+  async function createClientSeries() {
+    const { owner, client, job } = await createPaidJob(system);
+    const contact = { id: job.contactId };
+    await createOwnJob(system, { owner, contact, intervalWeeks: 4 });
+
+    return { owner, client, jobs: await listUpcomingJobs(owner) };
+  }
+
+  test("leaves only its next job in Done, as cancelled", async () => {
+    const { owner, client, jobs } = await createClientSeries();
+
+    await deleteClient(client);
+
+    const { items } = await owner.get("/v1/jobs?segment=done");
+    expect(items.filter((job) => job.seriesId)).toMatchObject([
+      { id: jobs[0].id, status: "cancelled" },
+    ]);
+  });
+
+  test("causes one push to the owner and one to each assignee", async () => {
+    const { owner, client, jobs } = await createClientSeries();
+    const member = await createMember(system, owner);
+    await reassignJob(owner, jobs.at(-1), member);
+    const ownerDevice = await registerDevice(system, owner);
+    const memberDevice = await registerDevice(system, member);
+
+    await deleteClient(client);
+
+    const expectedTitles = ["Client cancelled a repeating job"];
+    expect(await ownerDevice.listTitles()).toEqual(expectedTitles);
+    expect(await memberDevice.listTitles()).toEqual(expectedTitles);
+  });
+
+  test("causes one push for the remaining jobs of a series that has ended", async () => {
+    const { owner, client, jobs } = await createClientSeries();
+    await owner.post(`/v1/jobs/${jobs.at(-1).id}/end-series`);
+    await system.advanceClock({ minutes: 1 });
+    const device = await registerDevice(system, owner);
+
+    await deleteClient(client);
+
+    expect(await device.listPushes()).toHaveLength(1);
   });
 });
 

@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { createClient, createOwner, signInUser } from "../factories/accounts";
 import {
+  confirmJob,
   createBookedJob,
   createMemberJob,
   createPaidJob,
@@ -16,7 +17,7 @@ import {
   registerClientDevice,
   registerDevice,
 } from "../factories/notifications";
-import { createOwnJob } from "../factories/own-jobs";
+import { createOwnJob, listUpcomingJobs } from "../factories/own-jobs";
 import { requestPayment } from "../factories/payments";
 import {
   createOffer,
@@ -250,7 +251,7 @@ describe("reminders", () => {
     const { client, job, clientDevice } = await addDevices(
       await createBookedJob(system),
     );
-    await client.post(`/v1/client/jobs/${job.id}/confirm`);
+    await confirmJob(client, job);
     await passReminderTimes();
 
     expect(await clientDevice.listTitles()).toEqual([
@@ -389,6 +390,18 @@ describe("a team member", () => {
 
     expect(await device.listPushes()).toEqual([]);
     expect(await listNotifications(system, formerMember)).toEqual([]);
+  });
+
+  test("who took over later jobs of a series is told once of its end", async () => {
+    const { owner, job } = await createOwnJob(system, { intervalWeeks: 2 });
+    const member = await createMember(system, owner);
+    for (const laterJob of (await listUpcomingJobs(owner)).slice(-2))
+      await reassignJob(owner, laterJob, member);
+    const device = await registerDevice(system, member);
+
+    await owner.post(`/v1/jobs/${job.id}/end-series`);
+
+    expect(await device.listTitles()).toEqual(["Job no longer repeats"]);
   });
 
   test("is told once of a series and once of its end", async () => {

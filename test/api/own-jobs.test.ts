@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { createClient, createOwner } from "../factories/accounts";
 import { createContact } from "../factories/contacts";
+import { createPaidJob } from "../factories/jobs";
 import { createMember } from "../factories/members";
 import { createOwnJob } from "../factories/own-jobs";
 import { getJanuaryTime, listOffers, postRequest } from "../factories/requests";
@@ -105,6 +106,17 @@ test("the id of another business's job does not reveal that job", async () => {
   const { job } = await createOwnJob(system);
 
   await expect(createOwnJob(system, { id: job.id })).rejects.toMatchObject({
+    code: "access_denied",
+  });
+});
+
+test("a marketplace client cannot open an own-client job that was booked for them", async () => {
+  const { owner, client, job: paidJob } = await createPaidJob(system);
+  const contact = { id: paidJob.contactId };
+
+  const { job } = await createOwnJob(system, { owner, contact });
+
+  await expect(client.get(`/v1/client/jobs/${job.id}`)).rejects.toMatchObject({
     code: "access_denied",
   });
 });

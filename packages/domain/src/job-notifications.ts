@@ -144,6 +144,10 @@ export const SERIES_NOTIFICATION_RULES: Partial<
     assigneeTitle: "Repeating job assigned to you",
   },
   cancelled_by_pro: { kind: "job", proTitle: "Job no longer repeats" },
+  cancelled_by_client: {
+    kind: "job",
+    proTitle: "Client cancelled a repeating job",
+  },
 };
 
 /** The titles give no duration, which would be wrong for a reminder that is sent late. */

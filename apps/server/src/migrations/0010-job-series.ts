@@ -4,6 +4,8 @@ export default /* sql */ `
     id uuid primary key default gen_random_uuid(),
     business_id uuid not null references businesses,
     contact_id uuid references contacts on delete set null,
+    -- As in jobs.
+    contact_client_id uuid references clients,
     assignee_id uuid not null references users,
     trade trade not null,
     job_type job_type not null,
@@ -19,4 +21,5 @@ export default /* sql */ `
   create index on job_series (next_wall_time_ms) where ended_at is null;
   create index on job_series (business_id);
   create index on job_series (contact_id);
+  create index on job_series (contact_client_id) where contact_client_id is not null;
 `;

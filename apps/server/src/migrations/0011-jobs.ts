@@ -11,6 +11,8 @@ export default /* sql */ `
     assignee_id uuid not null references users,
     client_id uuid references clients,
     contact_id uuid references contacts on delete set null,
+    -- On an own-client job, the contact's client_id. It outlives the contact for erasure, and grants no access.
+    contact_client_id uuid references clients,
     series_id uuid references job_series on delete set null,
     status job_status not null default 'booked',
     slot_start timestamptz not null,
@@ -59,6 +61,7 @@ export default /* sql */ `
     where client_id is not null and status in ('booked', 'en_route', 'in_progress');
   create index jobs_by_client on jobs (client_id, (status = 'completed'), slot_start, id) where client_id is not null;
   create index on jobs (contact_id, slot_start, id) where contact_id is not null;
+  create index on jobs (contact_client_id) where contact_client_id is not null;
   create index on jobs (series_id, slot_start) where series_id is not null;
 
   create table job_events (

@@ -7,7 +7,7 @@ import { formatMoney } from "@doorstep/domain/money-format";
 import { formatVisitTime } from "@doorstep/domain/visit-time-format";
 import type { Transaction } from "../../platform/database/transaction";
 import type { DomainEvent } from "../../platform/tasks/domain-events";
-import { getEventScope } from "../jobs/event-scope";
+import { findSeriesEndJobId, getEventScope } from "../jobs/event-scope";
 import {
   findJobOverview,
   listUpcomingVisitStarts,
@@ -56,8 +56,14 @@ export async function notifyOfJobEvent(
   locale: string,
 ): Promise<void> {
   const job = await findJobOverview(tx.db, event.jobId);
-  const scope = job && (await getEventScope(tx.db, job, event));
-  if (!job || !scope) return;
+  if (!job) return;
+
+  // The jobs that end a series can have different assignees, so each notifies. A shared `sourceId` tells each person once.
+  const seriesEndJobId = await findSeriesEndJobId(tx.db, job, event);
+  const scope = seriesEndJobId
+    ? "series"
+    : await getEventScope(tx.db, job, event);
+  if (!scope) return;
 
   const rules =
     scope === "series" ? SERIES_NOTIFICATION_RULES : JOB_NOTIFICATION_RULES;
@@ -66,7 +72,7 @@ export async function notifyOfJobEvent(
 
   await notifyJobParticipants(tx, job, {
     rule,
-    sourceId: event.eventId,
+    sourceId: seriesEndJobId ?? event.eventId,
     actorId: event.actorId,
     detailText: await loadDetailText(tx, job, rule, locale),
   });

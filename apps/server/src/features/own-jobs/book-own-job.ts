@@ -34,6 +34,7 @@ export function buildOwnJobDetails(
     businessId: business.id,
     taxRatePpm: business.taxRatePpm,
     contactId: contact.id,
+    contactClientId: contact.clientId,
     clientName: contact.name,
     addressText: formatAddress(contact),
     trade: work.trade,

@@ -73,6 +73,7 @@ async function bookJobAndSeries(
     (await insertSeries(tx, business, slot, {
       ...work,
       contactId,
+      contactClientId: contact.clientId,
       intervalWeeks,
     }));
 

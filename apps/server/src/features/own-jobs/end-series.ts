@@ -1,7 +1,6 @@
 import { ApiError } from "@doorstep/contract/api-error";
 import type { JobDetail } from "@doorstep/contract/jobs";
 import type { ProfessionalActor } from "@doorstep/domain/permissions";
-import { sortBy } from "es-toolkit";
 import type { Context } from "../../platform/context";
 import type { Row } from "../../platform/database/rows";
 import {
@@ -9,10 +8,10 @@ import {
   type Transaction,
 } from "../../platform/database/transaction";
 import { lockBusinessForShare } from "../businesses/businesses";
-import { deleteBookedJobs } from "../jobs/delete-jobs";
 import { getJobDetail } from "../jobs/get-job-detail";
 import { getJobRowFor } from "../jobs/jobs";
 import { transitionJob } from "../jobs/transition-job";
+import { pruneOccurrences } from "./prune-occurrences";
 import { lockSeries, updateSeries } from "./series";
 
 function lockLaterJobs(
@@ -29,19 +28,6 @@ function lockLaterJobs(
     .orderBy("id")
     .forUpdate()
     .execute();
-}
-
-/** Cancels the next job, whose event notifies the client. The rest are deleted, or they would fill Done with future dates. */
-async function removeLaterJobs(
-  tx: Transaction,
-  actor: ProfessionalActor,
-  laterJobs: Row<"jobs">[],
-): Promise<void> {
-  const [nextJob, ...remainingJobs] = sortBy(laterJobs, ["slotStart"]);
-  const remainingJobIds = remainingJobs.map((job) => job.id);
-
-  if (nextJob) await transitionJob(tx, nextJob, "cancel", actor.id);
-  await deleteBookedJobs(tx, actor.businessId, remainingJobIds);
 }
 
 /** Stops the job's series. That job and earlier ones stay as they are. */
@@ -61,7 +47,8 @@ export function endSeries(
     // A repeated call must keep `endedAt`, by which queued tasks recognize the cancellation that ended the series.
     if (!series.endedAt || laterJobs.length > 0) {
       await updateSeries(tx, series.id, { endedAt: tx.now });
-      await removeLaterJobs(tx, actor, laterJobs);
+      for (const nextJob of await pruneOccurrences(tx, laterJobs))
+        await transitionJob(tx, nextJob, "cancel", actor.id);
       if (laterJobs.length === 0) tx.publishEvent("series.ended", { jobId });
     }
 

@@ -22,7 +22,8 @@ export function insertSeries(
   tx: Transaction,
   business: Row<"businesses">,
   firstSlot: ClaimedSlot,
-  template: OwnWork & { contactId: string; intervalWeeks: number },
+  template: OwnWork &
+    Pick<Row<"jobSeries">, "contactId" | "contactClientId" | "intervalWeeks">,
 ): Promise<Row<"jobSeries">> {
   const startMs = firstSlot.slotStart.getTime();
   const wallTimeMs = convertToWallTime(startMs, business.timeZone);
@@ -64,7 +65,10 @@ export async function updateSeries(
     .execute();
 }
 
-/** The client gets one e-mail for a series, and none for each of its jobs that `tx` cancels. */
+/**
+ * Ends the series that still repeat or still have a booked job.
+ * `endedAt` makes the jobs of a series that `tx` cancels give one e-mail, and one notification per person.
+ */
 export async function endRunningSeries(
   tx: Transaction,
   filter: ExpressionOrFactory<DB, "jobSeries", SqlBool>,
@@ -73,7 +77,18 @@ export async function endRunningSeries(
     .updateTable("jobSeries")
     .set({ endedAt: tx.now })
     .where(filter)
-    .where("endedAt", "is", null)
+    .where((eb) =>
+      eb.or([
+        eb("endedAt", "is", null),
+        eb.exists(
+          eb
+            .selectFrom("jobs")
+            .select("jobs.id")
+            .whereRef("jobs.seriesId", "=", "jobSeries.id")
+            .where("jobs.status", "=", "booked"),
+        ),
+      ]),
+    )
     .execute();
 }
 

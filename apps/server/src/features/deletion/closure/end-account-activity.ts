@@ -6,7 +6,7 @@ import { withdrawOpenRequest } from "../../offers/withdraw-request";
 import { endRunningSeries } from "../../own-jobs/series";
 import { lockTeam } from "../../teams/membership";
 import { releaseMember } from "../../teams/release-member";
-import { selectContactIds, selectJobIdsOfClient } from "../client-records";
+import { selectJobIdsOfClient } from "../client-records";
 import { closeBusiness } from "./close-business";
 import { endOpenJobs } from "./end-open-jobs";
 
@@ -48,9 +48,7 @@ async function endClientActivity(
   // A withdrawal waits for a concurrent Accept, whose job is then cancelled below.
   for (const { id } of openRequests) await withdrawOpenRequest(tx, id);
 
-  await endRunningSeries(tx, (eb) =>
-    eb("contactId", "in", selectContactIds(tx.db, clientId)),
-  );
+  await endRunningSeries(tx, (eb) => eb("contactClientId", "=", clientId));
   await endOpenJobs(
     tx,
     (eb) => eb("id", "in", selectJobIdsOfClient(tx.db, clientId)),

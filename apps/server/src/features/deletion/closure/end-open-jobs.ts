@@ -6,8 +6,9 @@ import type { Transaction } from "../../../platform/database/transaction";
 import { applyNoShowDeadline } from "../../jobs/no-show-deadline";
 import { buildStatusFilter } from "../../jobs/status-filter";
 import { transitionJob } from "../../jobs/transition-job";
+import { pruneOccurrences } from "../../own-jobs/prune-occurrences";
 
-/** Leaves a job unchanged if `actionsByStatus` has no action for its status. */
+/** Deletes a series' later occurrences. Leaves any other job unchanged if `actionsByStatus` has no action for its status. */
 export async function endOpenJobs(
   tx: Transaction,
   filter: ExpressionOrFactory<DB, "jobs", SqlBool>,
@@ -25,7 +26,7 @@ export async function endOpenJobs(
     .forNoKeyUpdate()
     .execute();
 
-  for (const storedJob of storedJobs) {
+  for (const storedJob of await pruneOccurrences(tx, storedJobs)) {
     const job = await applyNoShowDeadline(tx, storedJob);
     const action = actionsByStatus[job.status];
     if (action) await transitionJob(tx, job, action, actorId);

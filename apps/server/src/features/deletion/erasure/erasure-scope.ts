@@ -1,6 +1,6 @@
 import type { Database } from "../../../platform/database/connection";
 import { matchAny } from "../../../platform/database/expressions";
-import { selectContactIds, selectJobIdsOfClient } from "../client-records";
+import { selectJobIdsOfClient } from "../client-records";
 
 /** The keys of the rows that concern one account. A list is empty where it does not apply to the account's kind. */
 export interface ErasureScope {
@@ -8,8 +8,6 @@ export interface ErasureScope {
   /** The address of a user. A client's address may also be that of a user who stays. */
   userEmails: string[];
   ownedBusinessIds: string[];
-  /** A client's entries in the client lists of businesses. */
-  contactIds: string[];
   /** The offers for a client's requests. */
   offerIds: string[];
   /** Every job of a client, or of an owner's business. */
@@ -71,7 +69,6 @@ export async function loadErasureScope(
     accountIds: [accountId],
     userEmails: user ? [user.email] : [],
     ownedBusinessIds,
-    contactIds: await listIds(selectContactIds(db, accountId)),
     offerIds: await listIds(offers),
     jobIds: [...clientJobIds, ...(await listIds(businessJobs))],
     anonymizedJobIds: [...clientJobIds, ...(await listIds(ownClientJobs))],

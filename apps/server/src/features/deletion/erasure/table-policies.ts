@@ -86,11 +86,11 @@ export const TABLE_POLICIES: { [Table in keyof DB]: TablePolicy<Row<Table>> } =
     },
     jobSeries: {
       treatment: "erased",
-      match: { contactId: "contactIds", businessId: "ownedBusinessIds" },
+      match: { contactClientId: "accountIds", businessId: "ownedBusinessIds" },
     },
     contacts: {
       treatment: "erased",
-      match: { id: "contactIds", businessId: "ownedBusinessIds" },
+      match: { clientId: "accountIds", businessId: "ownedBusinessIds" },
     },
     jobs: {
       treatment: "anonymized",

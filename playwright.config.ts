@@ -36,7 +36,12 @@ export default defineConfig({
     contextOptions: { reducedMotion: "reduce" },
     launchOptions: {
       executablePath: findChromium(),
-      args: ["--disable-gpu", `--disable-features=${DISABLED_FEATURES}`],
+      args: [
+        "--disable-gpu",
+        // The pages of a pooled context then share one process.
+        "--process-per-site",
+        `--disable-features=${DISABLED_FEATURES}`,
+      ],
     },
     screenshot: "only-on-failure",
   },

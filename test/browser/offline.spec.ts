@@ -135,7 +135,7 @@ test("an offer expires on a phone with no network", async ({
   openDevice,
 }) => {
   const { owner, offer } = await createOffer(system);
-  const device = await openDevice(owner);
+  const device = await openDevice(owner, "/", {});
   await device.page.clock.install();
   await device.restartApp(`/offers/${offer.id}`);
   await getButton(device.page, "Accept").waitFor();

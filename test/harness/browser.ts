@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import serveDirectory from "sirv";
 import { WEB_APP_DIRECTORY } from "../../dev/export-web-app";
+import { ContextPool } from "./context-pool";
 import { TestSystem } from "./test-system";
 
 export { expect };
@@ -24,17 +25,11 @@ function buildStorageItems(apiUrl, account) {
   return items;
 }
 
-/** Runs in the page before each load. Playwright's `storageState` would start a further renderer process. */
-function fillEmptyStorage({ origin, items }) {
-  if (location.origin === origin && localStorage.length === 0)
-    Object.assign(localStorage, items);
-}
-
 export const test = base.extend({
   appUrl: [
     async ({}, provide) => {
       const server = createServer(
-        serveDirectory(WEB_APP_DIRECTORY, { single: true }),
+        serveDirectory(WEB_APP_DIRECTORY, { single: true, maxAge: 3600 }),
       ).listen(0, "127.0.0.1");
       await once(server, "listening");
       await provide(`http://127.0.0.1:${server.address().port}`);
@@ -53,6 +48,11 @@ export const test = base.extend({
     { scope: "worker" },
   ],
 
+  contextPool: [
+    ({ browser, appUrl }, provide) => provide(new ContextPool(browser, appUrl)),
+    { scope: "worker" },
+  ],
+
   async system({ workerSystem }, provide) {
     await provide(workerSystem);
     await workerSystem.reset();
@@ -61,39 +61,36 @@ export const test = base.extend({
   /**
    * `openApp(account, path, contextOptions)` opens the app on a device of its own and returns the page.
    * With a null `account` it starts signed out. Any console error fails the test.
+   * A test that installs a clock passes `contextOptions`, even if empty, so that no later test gets its context.
    */
-  async openApp({ browser, appUrl, system }, provide) {
+  async openApp({ contextPool, system }, provide) {
     const contexts = [];
     const consoleErrors = [];
 
-    await provide(async (account, path = "/", contextOptions = {}) => {
-      const context = await browser.newContext({
-        baseURL: appUrl,
-        ...contextOptions,
-      });
-      contexts.push(context);
-      await context.addInitScript(fillEmptyStorage, {
-        origin: appUrl,
-        items: buildStorageItems(system.url, account),
-      });
-      context.on("weberror", (webError) =>
-        consoleErrors.push(webError.error().stack),
+    await provide(async (account, path = "/", contextOptions) => {
+      const context = await contextPool.acquireContext(
+        buildStorageItems(system.url, account),
+        contextOptions,
       );
-      context.on("console", (message) => {
+      contexts.push(context);
+
+      const page = await context.newPage();
+      page.on("pageerror", (error) => consoleErrors.push(error.stack));
+      page.on("console", (message) => {
         if (
           message.type() === "error" &&
           !NETWORK_LOG_PATTERN.test(message.text())
         )
           consoleErrors.push(message.text());
       });
-
-      const page = await context.newPage();
       await page.goto(path);
 
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(
+      contexts.map((context) => contextPool.releaseContext(context)),
+    );
     expect(consoleErrors).toEqual([]);
   },
 });

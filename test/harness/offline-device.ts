@@ -47,12 +47,12 @@ export const test = base.extend({
   async openDevice({ system, openApp }, provide) {
     const proxies = [];
 
-    await provide(async (account, path = "/") => {
+    await provide(async (account, path = "/", contextOptions) => {
       const proxy = await startNetworkProxy(system.url);
       proxies.push(proxy);
 
       // A static file gives access to the origin's storage without starting the app.
-      const page = await openApp(account, "/metadata.json");
+      const page = await openApp(account, "/metadata.json", contextOptions);
       await page.evaluate(
         (apiUrl) => localStorage.setItem("doorstep.apiUrl", apiUrl),
         proxy.url,

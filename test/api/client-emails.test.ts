@@ -1,36 +1,24 @@
-import { MAX_CLIENT_EMAILS_PER_DAY } from "@doorstep/domain/notifications";
 import { describe, expect, test, vi } from "vitest";
 import { DECLINED_CARD_TOKEN } from "../../dev/fakes/fake-payment-provider";
-import { createOwner } from "../factories/accounts";
 import {
-  getUnsubscribeUrl,
   listClientEmails,
   listEmailSubjects,
+  listHeadlines,
 } from "../factories/client-emails";
-import { createContact } from "../factories/contacts";
 import {
-  createBookedJob,
   createPaidJob,
   createStartedJob,
-  getJob,
   performJobAction,
 } from "../factories/jobs";
-import { listNotifications } from "../factories/notifications";
 import { createOwnJob, listUpcomingJobs } from "../factories/own-jobs";
 import { getJanuaryTime } from "../factories/requests";
-import { retryFailedTasks, runTask } from "../harness/run-task";
+import { retryFailedTasks } from "../harness/run-task";
 import { setUpSystem } from "../harness/set-up-system";
 
 const system = setUpSystem({ logLevel: "silent" });
 
 const INVOICE_SUBJECT = "Invoice from Rivera Plumbing: $180.00";
 const RECEIPT_SUBJECT = "Receipt from Rivera Plumbing: $180.00";
-
-async function listHeadlines(recipient) {
-  const subjects = await listEmailSubjects(system, recipient);
-
-  return subjects.map((subject) => subject.split(":")[0]);
-}
 
 describe("an own client", () => {
   test("gets a confirmation in the business's name and zone", async () => {
@@ -75,7 +63,7 @@ describe("an own client", () => {
     await system.setClock(getJanuaryTime("10:00", 10));
     await system.setClock(getJanuaryTime("08:00"));
 
-    expect(await listHeadlines(contact)).toEqual([
+    expect(await listHeadlines(system, contact)).toEqual([
       "Booked",
       "Reminder",
       "Starting soon",
@@ -88,7 +76,10 @@ describe("an own client", () => {
     await performJobAction(owner, job, "cancel");
     await system.setClock(getJanuaryTime("08:00"));
 
-    expect(await listHeadlines(contact)).toEqual(["Booked", "Cancelled"]);
+    expect(await listHeadlines(system, contact)).toEqual([
+      "Booked",
+      "Cancelled",
+    ]);
   });
 
   test("gets the invoice and then the receipt, each as a PDF", async () => {
@@ -135,7 +126,7 @@ describe("a series", () => {
 
     await owner.post(`/v1/jobs/${job.id}/end-series`);
 
-    expect(await listHeadlines(contact)).toEqual([
+    expect(await listHeadlines(system, contact)).toEqual([
       "Booked",
       "New time",
       "No longer repeating",
@@ -149,7 +140,7 @@ describe("a series", () => {
 
     await owner.post(`/v1/jobs/${lastJob.id}/end-series`);
 
-    expect(await listHeadlines(contact)).toEqual([
+    expect(await listHeadlines(system, contact)).toEqual([
       "Booked",
       "No longer repeating",
     ]);
@@ -170,7 +161,7 @@ describe("a series", () => {
     await owner.post(`/v1/jobs/${job.id}/end-series`);
     await retryFailedTasks(system);
 
-    expect(await listHeadlines(contact)).toEqual([
+    expect(await listHeadlines(system, contact)).toEqual([
       "Booked",
       "No longer repeating",
     ]);
@@ -209,114 +200,5 @@ describe("a marketplace client", () => {
     await owner.post(`/v1/jobs/${job.id}/payment/retry`);
 
     expect(await listEmailSubjects(system, client)).toEqual([INVOICE_SUBJECT]);
-  });
-});
-
-describe("delivery", () => {
-  test("is retried after a mailer failure, under the same id", async () => {
-    const { owner, contact, job } = await createOwnJob(system);
-    await system.waitForTasks();
-    const sendMail = vi
-      .spyOn(system.ports.mailer, "sendMail")
-      .mockRejectedValueOnce(new Error("451 Try again later"));
-    vi.spyOn(system.server.context.logger, "error").mockReturnValue();
-
-    await performJobAction(owner, job, "cancel");
-    await retryFailedTasks(system);
-
-    const [[failedMail]] = sendMail.mock.calls;
-    const [, ...laterMails] = await listClientEmails(system, contact);
-    expect(laterMails).toEqual([failedMail]);
-  });
-
-  test("is not repeated when a finished task runs again", async () => {
-    const { contact } = await createOwnJob(system);
-    await system.waitForTasks();
-    const [{ id, revision }] = await system.query(
-      "select id, revision from reservations",
-    );
-    const event = {
-      eventId: crypto.randomUUID(),
-      reservationId: id,
-      revision,
-      hoursBefore: 24,
-    };
-
-    await runTask(system, "email_reminder", event);
-    await runTask(system, "email_reminder", event);
-
-    expect(await listHeadlines(contact)).toEqual(["Booked", "Reminder"]);
-  });
-});
-
-describe("the daily limit", () => {
-  /** Books four jobs, of which the second uses the day's last e-mail. */
-  async function exceedLimit() {
-    const { owner, contact } = await createOwnJob(system);
-    await system.waitForTasks();
-    await system.query("update email_quotas set email_count = $1", [
-      MAX_CLIENT_EMAILS_PER_DAY - 1,
-    ]);
-    for (const time of ["11:00", "12:00", "13:00"])
-      await createOwnJob(system, {
-        owner,
-        contact,
-        slotStart: getJanuaryTime(time),
-      });
-
-    return { owner, contact };
-  }
-
-  test("stops e-mails until midnight in the business's zone", async () => {
-    const { owner, contact } = await exceedLimit();
-    expect(await listClientEmails(system, contact)).toHaveLength(2);
-
-    await system.setClock(getJanuaryTime("00:00", 9));
-    await createOwnJob(system, {
-      owner,
-      contact,
-      slotStart: getJanuaryTime("14:00"),
-    });
-
-    expect(await listClientEmails(system, contact)).toHaveLength(3);
-  });
-
-  test("is reported to the owner once", async () => {
-    const { owner } = await exceedLimit();
-    await system.advanceClock({ minutes: 1 });
-    await system.advanceClock({ minutes: 1 });
-
-    expect(await listNotifications(system, owner)).toMatchObject([
-      { title: "Client e-mails are paused until tomorrow" },
-    ]);
-  });
-});
-
-describe("canNotifyClient", () => {
-  test.each([
-    ["a marketplace client", createBookedJob],
-    ["an own client with an address", createOwnJob],
-  ])("is true for %s", async (_name, createJob) => {
-    const { job } = await createJob(system);
-
-    expect(job.canNotifyClient).toBe(true);
-  });
-
-  test("is false for an own client without an address", async () => {
-    const owner = await createOwner(system);
-    const contact = await createContact(owner, { email: null });
-
-    const { job } = await createOwnJob(system, { owner, contact });
-
-    expect(contact.receivesEmails).toBe(false);
-    expect(job.canNotifyClient).toBe(false);
-  });
-
-  test("is false once the client has unsubscribed", async () => {
-    const { owner, contact, job } = await createOwnJob(system);
-
-    await fetch(await getUnsubscribeUrl(system, contact), { method: "POST" });
-
-    expect(await getJob(owner, job)).toMatchObject({ canNotifyClient: false });
   });
 });

@@ -18,3 +18,10 @@ export async function getUnsubscribeUrl(system, recipient) {
 
   return /http\S+$/.exec(mail.text)[0];
 }
+
+/** Lists the part of each subject before its colon. */
+export async function listHeadlines(system, recipient) {
+  const subjects = await listEmailSubjects(system, recipient);
+
+  return subjects.map((subject) => subject.split(":")[0]);
+}

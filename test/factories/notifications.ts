@@ -25,6 +25,15 @@ export function registerClientDevice(system, client) {
   return registerDevice(system, client, { prefix: "/v1/client" });
 }
 
+/** Adds a device for each side, which receives only what happens afterwards. */
+export async function addDevices(system, scenario) {
+  return {
+    ...scenario,
+    ownerDevice: await registerDevice(system, scenario.owner),
+    clientDevice: await registerClientDevice(system, scenario.client),
+  };
+}
+
 export async function listNotifications(system, professional) {
   await system.waitForTasks();
   const { items } = await professional.get("/v1/notifications?limit=200");

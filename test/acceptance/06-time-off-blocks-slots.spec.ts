@@ -17,7 +17,7 @@ test("with time off on Monday from 9 to 12, the 10:00 slot is not offered", asyn
   await getButton(page, "Add time off").click();
   const sheet = page.getByRole("dialog", { name: "Add time off" });
   await getButton(sheet, /^First day:/).click();
-  await getButton(page, "11").click();
+  await page.getByRole("radio", { name: "January 11, 2027" }).click();
   await sheet.getByRole("switch", { name: "All day" }).click();
   await chooseHour(sheet, "From", "9 AM");
   await chooseHour(sheet, "Until", "12 PM");

@@ -43,7 +43,7 @@ test("a custom period shows figures where the preset has no data yet", async ({
 
   await page.getByRole("tab", { name: "Custom" }).click();
   await getButton(page, /^First day/).click();
-  await getButton(page, "2").click();
+  await page.getByRole("radio", { name: "December 2, 2026" }).click();
   await getButton(page, "Show this period").click();
 
   await expect(getCard(page, "No-show rate")).toContainText("1 of 2 jobs");

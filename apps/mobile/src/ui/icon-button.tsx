@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { CountBadge } from "./badge";
 import { Icon, type Glyph } from "./icon";
 import type { TextColor } from "./text";
+import { DISABLED_OPACITY } from "./tokens";
 import { Touchable } from "./touchable";
 
 interface IconButtonProps {
@@ -40,6 +41,6 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: "center", justifyContent: "center" },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: DISABLED_OPACITY },
   badge: { position: "absolute", top: 2, right: 2 },
 });

@@ -72,6 +72,8 @@ export const RADIUS = { small: 6, control: 10, card: 14, round: 999 };
 export const TOUCH_TARGET = 48;
 export const MAIN_ACTION_HEIGHT = 56;
 
+export const DISABLED_OPACITY = 0.35;
+
 /** Centers content in a column on wide screens. */
 export const CONTENT_COLUMN = {
   width: "100%",

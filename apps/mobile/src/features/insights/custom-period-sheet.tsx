@@ -28,9 +28,9 @@ export function CustomPeriodSheet({
   onClose,
 }: CustomPeriodSheetProps): ReactNode {
   const { formatDay } = useDateFormat();
-  const now = useNow();
+  const today = startOfDay(useNow());
   const [lastDay, setLastDay] = useState(() =>
-    initialPeriod.endDate ? parseISO(initialPeriod.endDate) : startOfDay(now),
+    initialPeriod.endDate ? parseISO(initialPeriod.endDate) : today,
   );
   const [firstDay, setFirstDay] = useState(() =>
     shiftDay(lastDay, 1 - initialPeriod.dayCount),
@@ -80,6 +80,7 @@ export function CustomPeriodSheet({
         <DatePickerSheet
           title="First day"
           day={firstDay}
+          maxDay={today}
           onSelect={selectFirstDay}
           onClose={() => setOpenPicker(null)}
         />
@@ -89,6 +90,7 @@ export function CustomPeriodSheet({
           title="Last day"
           day={lastDay}
           minDay={firstDay}
+          maxDay={today}
           onSelect={setLastDay}
           onClose={() => setOpenPicker(null)}
         />

@@ -14,6 +14,10 @@ export interface DateFormat {
   formatTimeRange: (start: Instant, end: Instant) => string;
   /** "Jan 11", with the year if it is not the current one. */
   formatDate: (instant: Instant) => string;
+  /** "Monday, January 11, 2027" */
+  formatFullDate: (instant: Instant) => string;
+  /** "January 2027" */
+  formatMonth: (instant: Instant) => string;
   /** "Today", "Tomorrow", "Yesterday" or "Mon, Jan 11" */
   formatDay: (instant: Instant) => string;
   /** "Tomorrow 9:00 AM" */
@@ -153,6 +157,15 @@ export function createDateFormat({
     formatTime,
     formatTimeRange,
     formatDate: (instant) => formatCalendarDate(instant, {}),
+    formatFullDate: (instant) =>
+      formatWithIntl(instant, locale, {
+        weekday: "long",
+        month: "long",
+        day: "numeric",
+        year: "numeric",
+      }),
+    formatMonth: (instant) =>
+      formatWithIntl(instant, locale, { month: "long", year: "numeric" }),
     formatDay,
     formatDayAndTime,
     formatPeriod(start, end) {

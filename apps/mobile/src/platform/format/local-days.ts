@@ -1,10 +1,13 @@
 /** Calendar arithmetic in the device's time zone. A `day` is the first instant of a local date. */
 import { MINUTES_PER_DAY } from "@doorstep/domain/time";
 import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
 import { startOfDay } from "date-fns/startOfDay";
+import { startOfMonth } from "date-fns/startOfMonth";
 import { range } from "es-toolkit/math";
 
 export const DAYS_PER_WEEK = 7;
+const MAX_WEEKS_PER_MONTH = 6;
 
 /** Unlike `addDays`, it returns the start of a day even where a clock change skips midnight. */
 export function shiftDay(day: Date, dayCount: number): Date {
@@ -21,6 +24,23 @@ export function getWeekStart(instant: Date, firstWeekday: number): Date {
 
 export function listWeekDays(weekStart: Date): Date[] {
   return range(DAYS_PER_WEEK).map((index) => shiftDay(weekStart, index));
+}
+
+/** Returns the first day of the month that lies `monthCount` months after that of `day`. */
+export function shiftMonth(day: Date, monthCount: number): Date {
+  return startOfMonth(addMonths(day, monthCount));
+}
+
+/** Returns the days of six weeks from the week of `monthStart`, so that every month's grid has the same height. */
+export function listMonthWeeks(
+  monthStart: Date,
+  firstWeekday: number,
+): Date[][] {
+  const firstWeekStart = getWeekStart(monthStart, firstWeekday);
+
+  return range(MAX_WEEKS_PER_MONTH).map((index) =>
+    listWeekDays(shiftDay(firstWeekStart, index * DAYS_PER_WEEK)),
+  );
 }
 
 /** Returns the day of a period's last instant. `end` is exclusive. */

@@ -1,5 +1,6 @@
+import { ApiError } from "@doorstep/contract/api-error";
 import { getChannelUrl } from "@doorstep/contract/channel-url";
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { getItem } from "expo-secure-store";
@@ -14,7 +15,7 @@ import {
   pressControl,
   setUpApp,
 } from "./harness/app";
-import { keychain } from "./harness/device";
+import { keychain, stallWrites } from "./harness/device";
 
 const system = setUpApp();
 
@@ -93,6 +94,26 @@ describe("a job", () => {
     expect(await new File(await sharedUri).text()).toMatch(/^%PDF.*%%EOF\s*$/s);
   });
 
+  test("a confirmation stays open until its write fails, and shows the failure", async () => {
+    const { owner, job } = await backend.createStartedJob(system);
+    await openScreen(system, owner, `/jobs/${job.id}`);
+    await pressButton("Complete and request payment");
+    const failWrites = stallWrites();
+    await pressButton("Request $180.00");
+    await screen.findByRole("button", { busy: true });
+
+    fireEvent.press(screen.getByLabelText("Go back"));
+    fireEvent.press(screen.getByLabelText("Close"));
+    fireEvent(screen.getByLabelText("Close"), "accessibilityEscape");
+    fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+    failWrites();
+
+    expect(
+      await screen.findByText(new ApiError("offline").message),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText("Close")).toBeEnabled();
+  });
+
   test("a confirmation opens in the Modal of the sheet beneath it", async () => {
     const { owner, job } = await backend.createStartedJob(system);
     await openScreen(system, owner, `/jobs/${job.id}`);
@@ -103,6 +124,16 @@ describe("a job", () => {
     expect(await findHeading("Remove this line?")).toBeOnTheScreen();
     expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
+});
+
+test("a day picked in the next month opens in the calendar", async () => {
+  await openScreen(system, await backend.createOwner(system), "/calendar");
+
+  await pressButton(/go to a date/);
+  await pressButton("Next month");
+  await pressControl("radio", "Tuesday, February 16, 2027");
+
+  expect(await screen.findByText("Tue, Feb 16")).toBeOnTheScreen();
 });
 
 describe("chat", () => {

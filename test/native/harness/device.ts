@@ -46,6 +46,37 @@ export function setAppState(state) {
   act(() => DeviceEventEmitter.emit(APP_STATE_EVENT, state));
 }
 
+/** Returns what expo-notifications reports for a tap on a push that leads to `path`. */
+export function buildPushResponse(path) {
+  const request = {
+    identifier: crypto.randomUUID(),
+    content: { data: { path } },
+  };
+
+  return { notification: { date: Date.now(), request } };
+}
+
+export function tapPush(path) {
+  const [listener] =
+    Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  act(() => listener(buildPushResponse(path)));
+}
+
+/** Keeps every request but a GET pending. Returns a function that fails those requests and undoes that. */
+export function stallWrites() {
+  const { fetch } = globalThis;
+  const rejectFunctions = [];
+  globalThis.fetch = (request, options) =>
+    request.method === "GET"
+      ? fetch(request, options)
+      : new Promise((_resolve, reject) => rejectFunctions.push(reject));
+
+  return () => {
+    globalThis.fetch = fetch;
+    rejectFunctions.forEach((reject) => reject(new Error("Connection lost")));
+  };
+}
+
 /** Keeps every new socket connecting. Returns the spy, whose `mockRestore` undoes that. */
 export function stallSockets() {
   return jest

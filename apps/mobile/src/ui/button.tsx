@@ -3,8 +3,10 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { Icon, type Glyph } from "./icon";
 import { Column, Row } from "./layout";
+import { useSheetLock } from "./sheet-lock";
 import { Text, type TextColor } from "./text";
 import {
+  DISABLED_OPACITY,
   MAIN_ACTION_HEIGHT,
   RADIUS,
   SPACING,
@@ -26,6 +28,7 @@ export interface ButtonProps {
   blockedBy?: string;
   /** Disables the button where the surrounding text already gives the reason. */
   isDisabled?: boolean;
+  /** Shows a spinner. In a sheet, it also prevents dismissal and disables the other buttons. */
   isBusy?: boolean;
   /** Shares a Row's width with its siblings. */
   fill?: boolean;
@@ -58,6 +61,7 @@ export function Button({
   fill,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const isSheetLocked = useSheetLock(isBusy);
   const { background, color } = getAppearance(
     isDisabled ? "blocked" : variant,
     colors,
@@ -70,12 +74,13 @@ export function Button({
         aria-label={label}
         aria-busy={isBusy}
         accessibilityHint={blockedBy}
-        disabled={isBusy || isDisabled}
+        disabled={isBusy || isDisabled || isSheetLocked}
         onPress={() => onPress?.()}
         style={[
           styles.button,
           { backgroundColor: background },
           isMainAction && { minHeight: MAIN_ACTION_HEIGHT },
+          isSheetLocked && !isBusy && { opacity: DISABLED_OPACITY },
         ]}
       >
         {isBusy ? (

@@ -50,14 +50,22 @@ function SheetContent({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** One sheet with its backdrop. `isCovered` is true while another sheet lies on top. */
+interface SheetLayerProps extends SheetProps {
+  /** True while another sheet lies on top. */
+  isCovered: boolean;
+  /** True while the user may not dismiss the sheet. */
+  isLocked: boolean;
+}
+
+/** One sheet with its backdrop. */
 export function SheetLayer({
   title,
   onClose,
   footer,
   children,
   isCovered,
-}: SheetProps & { isCovered: boolean }): ReactNode {
+  isLocked,
+}: SheetLayerProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
@@ -68,7 +76,7 @@ export function SheetLayer({
       behavior="padding"
       // The keyboard covers the bottom inset.
       keyboardVerticalOffset={SPACING.lg - paddingBottom}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={isLocked ? undefined : onClose}
       style={[
         StyleSheet.absoluteFill,
         styles.overlay,
@@ -79,6 +87,7 @@ export function SheetLayer({
         aria-hidden
         accessible={false}
         tabIndex={-1}
+        disabled={isLocked}
         style={StyleSheet.absoluteFill}
         onPress={() => onClose()}
       />
@@ -96,7 +105,12 @@ export function SheetLayer({
           <Text variant="heading" role="heading" fill>
             {title}
           </Text>
-          <IconButton label="Close" icon={X} onPress={onClose} />
+          <IconButton
+            label="Close"
+            icon={X}
+            isDisabled={isLocked}
+            onPress={onClose}
+          />
         </Row>
         <SheetContent>{children}</SheetContent>
         <Column gap="sm" style={styles.footer}>

@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit/function";
 import { omit } from "es-toolkit/object";
 import {
   createContext,
@@ -9,9 +10,11 @@ import {
   type ReactNode,
   type SetStateAction,
 } from "react";
-import { Keyboard, Modal } from "react-native";
+import { Keyboard } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { ScreenModal } from "./screen-modal";
 import { SheetLayer, type SheetProps } from "./sheet-layer";
+import { SheetLockContext, useSheetLockState } from "./sheet-lock";
 
 /** In the order in which the sheets were opened. */
 type SheetsById = Record<string, SheetProps>;
@@ -26,27 +29,33 @@ const NestedSheetsContext = createContext<SetNestedSheets | null>(null);
 function SheetModal({ sheet }: { sheet: SheetProps }): ReactNode {
   const [nestedSheets, setNestedSheets] = useState<SheetsById>({});
   const topSheet = Object.values(nestedSheets).at(-1) ?? sheet;
+  const lock = useSheetLockState();
 
   return (
-    <Modal
+    <ScreenModal
       aria-label={topSheet.title}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       animationType={useReducedMotion() ? "none" : "fade"}
-      onRequestClose={topSheet.onClose}
+      onRequestClose={lock.isLocked ? noop : topSheet.onClose}
     >
       <NestedSheetsContext value={setNestedSheets}>
-        <SheetLayer {...sheet} isCovered={sheet !== topSheet} />
-        {Object.entries(nestedSheets).map(([id, nestedSheet]) => (
+        <SheetLockContext value={lock}>
           <SheetLayer
-            key={id}
-            {...nestedSheet}
-            isCovered={nestedSheet !== topSheet}
+            {...sheet}
+            isCovered={sheet !== topSheet}
+            isLocked={lock.isLocked}
           />
-        ))}
+          {Object.entries(nestedSheets).map(([id, nestedSheet]) => (
+            <SheetLayer
+              key={id}
+              {...nestedSheet}
+              isCovered={nestedSheet !== topSheet}
+              isLocked={lock.isLocked}
+            />
+          ))}
+        </SheetLockContext>
       </NestedSheetsContext>
-    </Modal>
+    </ScreenModal>
   );
 }
 
@@ -73,7 +82,10 @@ function NestedSheet({
   return null;
 }
 
-/** A dialog at the bottom of the screen, within reach of a thumb. It is open while it is mounted. */
+/**
+ * A dialog at the bottom of the screen, within reach of a thumb. It is open while it is mounted.
+ * The user cannot dismiss it while one of its Buttons is busy.
+ */
 export function Sheet(sheet: SheetProps): ReactNode {
   const setNestedSheets = use(NestedSheetsContext);
 

@@ -2,10 +2,11 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactNode } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../../ui/icon-button";
 import { Row } from "../../ui/layout";
+import { ScreenModal } from "../../ui/screen-modal";
 import { Text } from "../../ui/text";
 import { SPACING, useColors } from "../../ui/tokens";
 import { RemotePhoto } from "./remote-photo";
@@ -29,12 +30,7 @@ export function PhotoViewer({
   const title = `Photo ${index + 1} of ${urls.length}`;
 
   return (
-    <Modal
-      aria-label="Photos"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <ScreenModal aria-label="Photos" onRequestClose={onClose}>
       <View
         style={{
           flex: 1,
@@ -80,6 +76,6 @@ export function PhotoViewer({
           </Row>
         )}
       </View>
-    </Modal>
+    </ScreenModal>
   );
 }

@@ -27,6 +27,8 @@ export default {
     bundleIdentifier: APP_IDENTIFIER,
     buildNumber: BUILD_NUMBER,
     config: { usesNonExemptEncryption: false },
+    // Linking.canOpenURL may query only these schemes.
+    infoPlist: { LSApplicationQueriesSchemes: ["tel", "sms", "mailto"] },
   },
   android: {
     package: APP_IDENTIFIER,

@@ -32,9 +32,15 @@ export function ContactActions({
   ]);
   if (actions.length === 0) return null;
 
-  function openUrl(url: string): void {
+  async function openUrl(url: string): Promise<void> {
     setHasFailed(false);
-    Linking.openURL(url).catch(() => setHasFailed(true));
+    try {
+      await Linking.openURL(url);
+    } catch {
+      // `openURL` also rejects when the user cancels iOS's call prompt.
+      const canOpen = await Linking.canOpenURL(url).catch(() => false);
+      setHasFailed(!canOpen);
+    }
   }
 
   return (
@@ -45,7 +51,7 @@ export function ContactActions({
             key={url}
             {...button}
             variant="secondary"
-            onPress={() => openUrl(url)}
+            onPress={() => void openUrl(url)}
             fill
           />
         ))}

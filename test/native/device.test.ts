@@ -1,9 +1,10 @@
 import NetInfo from "@react-native-community/netinfo";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { requestCameraPermissionsAsync } from "expo-image-picker";
 import { requestForegroundPermissionsAsync } from "expo-location";
 import * as Notifications from "expo-notifications";
-import { Linking, Platform, RefreshControl } from "react-native";
+import { router } from "expo-router";
+import { Linking, Modal, Platform, RefreshControl } from "react-native";
 import {
   fillField,
   findHeading,
@@ -13,10 +14,12 @@ import {
   setUpApp,
 } from "./harness/app";
 import {
+  buildPushResponse,
   PERMISSIONS,
   PUSH_TOKEN,
   setAppState,
   stallSockets,
+  tapPush,
 } from "./harness/device";
 
 const system = setUpApp();
@@ -109,20 +112,98 @@ test("returning from the background reads the network's state again", async () =
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
+describe("a call that does not start", () => {
+  const ERROR_TEXT = "This device couldn't open an app for that.";
+
+  beforeEach(async () => {
+    const owner = await backend.createOwner(system);
+    const contact = await backend.createContact(owner);
+    Linking.openURL.mockRejectedValueOnce(new Error("Unable to open URL"));
+    await openScreen(system, owner, `/clients/${contact.id}`);
+  });
+
+  test("shows no error when the user canceled the prompt", async () => {
+    Linking.canOpenURL.mockResolvedValueOnce(true);
+    const callButton = await screen.findByLabelText("Call");
+
+    await act(async () => fireEvent.press(callButton));
+
+    expect(screen.queryByText(ERROR_TEXT)).toBeNull();
+  });
+
+  test("shows an error when the device has no phone app", async () => {
+    Linking.canOpenURL.mockResolvedValueOnce(false);
+
+    await pressButton("Call");
+
+    expect(await screen.findByText(ERROR_TEXT)).toBeOnTheScreen();
+  });
+});
+
 describe("pushes", () => {
   test("a tap on one starts the app on its offer, with Jobs beneath", async () => {
     const { owner, offer } = await backend.createOffer(system);
-    const [{ id, kind }] = await backend.listNotifications(system, owner);
-    const data = { notificationId: id, kind, path: `/offers/${offer.id}` };
-    Notifications.getLastNotificationResponse.mockReturnValueOnce({
-      notification: { request: { content: { data } } },
-    });
+    Notifications.getLastNotificationResponse.mockReturnValueOnce(
+      buildPushResponse(`/offers/${offer.id}`),
+    );
 
     launchApp(system, owner);
     await findHeading("Job offer");
     await pressButton("Back");
 
     expect(await findHeading("Jobs")).toBeOnTheScreen();
+  });
+
+  test("a launch push that is delivered again does not reopen its screen", async () => {
+    const owner = await backend.createOwner(system);
+    const response = buildPushResponse("/clients");
+    Notifications.getLastNotificationResponse
+      .mockReturnValueOnce(response)
+      .mockReturnValueOnce(response);
+    launchApp(system, owner);
+    await findHeading("Clients");
+    await pressButton("Back");
+    screen.unmount();
+
+    launchApp(system, owner);
+
+    expect(await screen.findByText(/^No offers yet/)).toBeOnTheScreen();
+  });
+
+  test.each(["/", "/menu"])(
+    "a tap on one for Calendar switches the existing tabs from %s",
+    async (path) => {
+      await openScreen(system, await backend.createOwner(system), path);
+
+      tapPush("/calendar");
+
+      expect(await findHeading("Calendar")).toBeOnTheScreen();
+      expect(router.canDismiss()).toBe(false);
+    },
+  );
+
+  test("a tap on one for another job hides the open job's confirmation", async () => {
+    const { owner, job } = await backend.createStartedJob(system);
+    await openScreen(system, owner, `/jobs/${job.id}`);
+    await pressButton("Complete and request payment");
+    await screen.findByText("Request $180.00");
+
+    tapPush(`/jobs/${crypto.randomUUID()}`);
+
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+  });
+
+  test("a sheet that a tap has hidden returns with its typed text", async () => {
+    await openScreen(system, await backend.createOwner(system), "/clients");
+    await pressButton("Add client");
+    await fillField("Name", "Maya Chen");
+
+    tapPush("/menu");
+    await pressButton("Back");
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue(
+      "Maya Chen",
+    );
   });
 
   test("allowing them in the phone's settings registers the device on return", async () => {

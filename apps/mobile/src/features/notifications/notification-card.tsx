@@ -1,18 +1,12 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useDateFormat } from "../../platform/format/use-format";
+import { openPath } from "../../platform/navigation";
 import type { Schemas } from "../../platform/runtime";
 import { Card } from "../../ui/card";
 import { Icon } from "../../ui/icon";
 import { Column, Row } from "../../ui/layout";
 import { Text } from "../../ui/text";
 import { NOTIFICATION_KIND_DETAILS } from "./notification-kinds";
-
-/** Calendar is a tab beneath this screen, so pushing it would stack a second set of tabs. */
-function openPath(path: string): void {
-  if (path === "/calendar") router.dismissTo(path);
-  else router.push(path);
-}
 
 export function NotificationCard({
   notification: { kind, title, body, path, createdAt, readAt },

@@ -1,7 +1,8 @@
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import { noop } from "es-toolkit/function";
 import { useEffect, type ReactNode } from "react";
 import { useIsConnected } from "../../platform/connection";
+import { openPath } from "../../platform/navigation";
 import { useRuntime } from "../../platform/runtime";
 import { useMarkPathRead } from "./unread-notifications";
 import { usePushPermission } from "./use-push-permission";
@@ -24,12 +25,12 @@ function useDeviceRegistration(): void {
 /** Connects the signed-in app to the phone's pushes. It renders nothing. */
 export function PushListener(): ReactNode {
   const { push } = useRuntime().services;
-  const openPath = usePathname();
+  const currentPath = usePathname();
 
   useDeviceRegistration();
-  useMarkPathRead(openPath);
-  useEffect(() => push.showBannersExcept(openPath), [push, openPath]);
-  useEffect(() => push.watchTaps((path) => router.navigate(path)), [push]);
+  useMarkPathRead(currentPath);
+  useEffect(() => push.showBannersExcept(currentPath), [push, currentPath]);
+  useEffect(() => push.watchTaps(openPath), [push]);
 
   return null;
 }

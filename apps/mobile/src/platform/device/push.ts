@@ -2,14 +2,40 @@ import {
   ANDROID_CHANNEL_ID,
   pushDataSchema,
 } from "@doorstep/contract/notifications";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { noop } from "es-toolkit/function";
 import { isRunningInExpoGo } from "expo";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 import type { PushPermission, PushService } from "../push-service";
 
+const LAUNCH_PUSH_IDS_KEY = "launchPushIds";
+const MAX_LAUNCH_PUSH_ID_COUNT = 50;
+
 function readPath({ request }: Notifications.Notification): string | undefined {
   return pushDataSchema.safeParse(request.content.data).data?.path;
+}
+
+/**
+ * Records that a push launched the app, and returns false if it has done so before.
+ * Android delivers the launch intent again whenever it recreates the activity, such as after process death.
+ */
+async function recordLaunchPush({
+  request,
+  date,
+}: Notifications.Notification): Promise<boolean> {
+  // A push that replaces an earlier one has the same identifier.
+  const id = `${request.identifier}:${date}`;
+  const storedIds = await AsyncStorage.getItem(LAUNCH_PUSH_IDS_KEY);
+  const ids = JSON.parse(storedIds ?? "[]") as string[];
+  if (ids.includes(id)) return false;
+
+  await AsyncStorage.setItem(
+    LAUNCH_PUSH_IDS_KEY,
+    JSON.stringify([id, ...ids].slice(0, MAX_LAUNCH_PUSH_ID_COUNT)),
+  );
+
+  return true;
 }
 
 async function getPermission(): Promise<PushPermission> {
@@ -69,10 +95,20 @@ export const devicePush: PushService = {
       if (path) listener(path);
     }
 
+    async function handleLaunchResponse(
+      response: Notifications.NotificationResponse,
+    ): Promise<void> {
+      // A storage failure must not drop a real tap.
+      const isFirstLaunch = await recordLaunchPush(response.notification).catch(
+        () => true,
+      );
+      if (isFirstLaunch) handleResponse(response);
+    }
+
     const subscription =
       Notifications.addNotificationResponseReceivedListener(handleResponse);
     const launchResponse = Notifications.getLastNotificationResponse();
-    if (launchResponse) handleResponse(launchResponse);
+    if (launchResponse) void handleLaunchResponse(launchResponse);
 
     return () => subscription.remove();
   },

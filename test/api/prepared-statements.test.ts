@@ -1,3 +1,4 @@
+import { UNPREPARED } from "@doorstep/server/platform/database/preparing-pool";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { setUpSystem } from "../harness/set-up-system";
@@ -18,6 +19,20 @@ test("a repeated query is prepared once", () =>
         db,
       );
     expect(rows).toHaveLength(1);
+  }));
+
+test("a query that ends with UNPREPARED is not prepared", () =>
+  runOnOneConnection(async (db) => {
+    await db
+      .selectNoFrom(sql`${1}::int`.as("planned"))
+      .modifyEnd(UNPREPARED)
+      .execute();
+
+    const { rows } =
+      await sql`select name from pg_prepared_statements where statement like '%"planned"%'`.execute(
+        db,
+      );
+    expect(rows).toEqual([]);
   }));
 
 test("a prepared query works again after a migration adds a column", () =>

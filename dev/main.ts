@@ -1,9 +1,7 @@
 import { once } from "node:events";
 import { readDevAddresses, type DevAddresses } from "./addresses";
-import { startConsole } from "./console/console-server";
 import { ensureDevDatabase } from "./database";
 import type { DemoReport } from "./demo";
-import { startDevServer } from "./dev-server";
 import { loadEnvironmentFile } from "./environment";
 import { buildWebBundle, startExpo } from "./expo-process";
 import { SetupError } from "./setup-error";
@@ -42,6 +40,10 @@ async function runDevEnvironment(): Promise<void> {
   loadEnvironmentFile();
   const addresses = await readDevAddresses();
   const databaseObjectId = await ensureDevDatabase();
+
+  // These take seconds to load, so they wait until the checks above have passed.
+  const { startDevServer } = await import("./dev-server");
+  const { startConsole } = await import("./console/console-server");
 
   const expo = startExpo(addresses);
   const expoExit = once(expo, "exit");

@@ -40,6 +40,8 @@ export default defineConfig({
         "--disable-gpu",
         // The pages of a pooled context then share one process.
         "--process-per-site",
+        // A page lives too briefly to repay optimizing compilation.
+        "--js-flags=--no-turbofan --no-maglev",
         `--disable-features=${DISABLED_FEATURES}`,
       ],
     },

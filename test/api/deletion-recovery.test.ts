@@ -10,7 +10,7 @@ import { startServerProcess } from "../harness/server-process";
 import { setUpSystem } from "../harness/set-up-system";
 import { findTraces } from "../harness/stored-data";
 import { blockWrites } from "../harness/table-lock";
-import { START_TIME } from "../harness/test-system";
+import { START_TIME } from "../harness/start-time";
 
 const TEST_OPTIONS = { timeout: 90_000 };
 

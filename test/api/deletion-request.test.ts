@@ -22,7 +22,7 @@ import { createBilledJob, requestPayment } from "../factories/payments";
 import { createOffer, getJanuaryTime, listOffers } from "../factories/requests";
 import { setUpSystem } from "../harness/set-up-system";
 import { connectSocket } from "../harness/socket-client";
-import { START_TIME } from "../harness/test-system";
+import { START_TIME } from "../harness/start-time";
 
 const system = setUpSystem();
 

@@ -10,7 +10,7 @@ import { createApiClient } from "../harness/api-client";
 import { setUpSystem } from "../harness/set-up-system";
 import { connectSocket } from "../harness/socket-client";
 import { startTestConsole } from "../harness/test-console";
-import { START_TIME } from "../harness/test-system";
+import { START_TIME } from "../harness/start-time";
 
 const system = setUpSystem();
 let homeownerConsole;

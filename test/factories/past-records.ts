@@ -1,6 +1,6 @@
 /** Inserts finished records at any past time, which through the API would take a clock change and many calls each. */
 import { DAY_MS, HOUR_MS } from "@doorstep/domain/time";
-import { START_TIME } from "../harness/test-system";
+import { START_TIME } from "../harness/start-time";
 import { getAddressAtDistance, getJanuaryTime } from "./requests";
 
 function insertRow(system, table, values) {

@@ -4,7 +4,6 @@ import { createServer } from "node:http";
 import serveDirectory from "sirv";
 import { WEB_APP_DIRECTORY } from "../../dev/export-web-app";
 import { ContextPool } from "./context-pool";
-import { TestSystem } from "./test-system";
 
 export { expect };
 
@@ -40,6 +39,8 @@ export const test = base.extend({
 
   workerSystem: [
     async ({ appUrl }, provide) => {
+      // Imported here, so that the process that only lists the tests does not load the server.
+      const { TestSystem } = await import("./test-system");
       const system = new TestSystem();
       await system.start({ corsOrigins: [appUrl] });
       await provide(system);

@@ -9,10 +9,8 @@ import { AdjustableClock } from "../../dev/fakes/adjustable-clock";
 import { createDevSettings } from "../../dev/settings";
 import { createApiClient } from "./api-client";
 import { ScriptedInterpreter } from "./scripted-interpreter";
+import { START_TIME } from "./start-time";
 import { createTestDatabase } from "./test-database";
-
-/** Friday 8 January 2027, 09:00 in New York. The clock stands still until a test moves it. */
-export const START_TIME = "2027-01-08T14:00:00.000Z";
 
 const QUEUE_POLL_INTERVAL_MS = 5;
 

@@ -2,7 +2,7 @@ import { cloneDeep } from "es-toolkit";
 import { set } from "es-toolkit/compat";
 import { describe, expect, test } from "vitest";
 import { listRowsContaining } from "../harness/database-snapshot";
-import { START_TIME } from "../harness/test-system";
+import { START_TIME } from "../harness/start-time";
 import { listBadRequests, listForgedCursorRequests } from "./bad-requests";
 import { EMOJI, SYNTAX_TEXT, buildLongestText } from "./bad-values";
 import { ROUTES, listRouteFields } from "./openapi-routes";

@@ -2,7 +2,7 @@ import { HOUR_MS } from "@doorstep/domain/time";
 import { difference } from "es-toolkit";
 import { expect, test } from "vitest";
 import { setUpSystem } from "../harness/set-up-system";
-import { START_TIME } from "../harness/test-system";
+import { START_TIME } from "../harness/start-time";
 import {
   confirmPendingCharges,
   rotatePaymentOutcomes,

@@ -43,7 +43,8 @@ export default /* sql */ `
     tax_rate_ppm integer not null,
     created_at timestamptz not null
   );
-  create index jobs_open_by_business on jobs (business_id, slot_start, id)
+  -- Without status here, a query for it would prefer an index-only scan of all of the business's jobs.
+  create index jobs_open_by_business on jobs (business_id, slot_start, id) include (status)
     where status in ('booked', 'en_route', 'in_progress');
   create index jobs_done_by_business on jobs (business_id, (status = 'completed'), slot_start, id)
     where status in ('completed', 'paid', 'cancelled', 'no_show');

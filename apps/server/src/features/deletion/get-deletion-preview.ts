@@ -16,7 +16,6 @@ import { countVisibleOffers } from "../offers/business-offers";
 import { getUnpaidTotals } from "../payments/list-payments";
 import { getTeam } from "../teams/get-team";
 
-/** The order selects a partial index of open jobs. Without it, the planner may scan all of the business's jobs. */
 function listOpenJobs(
   db: Database,
   filter: { businessId: string; assigneeId?: string },
@@ -26,7 +25,6 @@ function listOpenJobs(
     .select("status")
     .where((eb) => eb.and(filter))
     .where(buildStatusFilter(OPEN_JOB_STATUSES))
-    .orderBy("slotStart")
     .execute();
 }
 

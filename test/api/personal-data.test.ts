@@ -39,7 +39,8 @@ test("no download holds a card, device, feed or payout token", async () => {
   const { owner, client } = history;
   const secrets = await system.query(
     `select token from devices union select token from calendar_feeds
-     union select card_token from job_requests union select payout_account_id from businesses`,
+     union select card_token from job_requests where card_token is not null
+     union select payout_account_id from businesses`,
   );
 
   const text = JSON.stringify([
